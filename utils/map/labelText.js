@@ -1,0 +1,40 @@
+const MAX_LABEL_WIDTH = 168;
+
+/** Sizes in points. `padding` is horizontal. */
+export const LABEL_METRICS = {
+  highlight: { fontSize: 12, height: 22, padding: 8, letterSpacing: 0 },
+  name: { fontSize: 11, height: 17, padding: 4, letterSpacing: 0 },
+  desk: { fontSize: 10, height: 14, padding: 2, letterSpacing: 0 },
+  zone: { fontSize: 10, height: 13, padding: 2, letterSpacing: 0.8 },
+  count: { fontSize: 11, height: 20, padding: 6, letterSpacing: 0 },
+};
+
+/** Upper bounds of Montserrat SemiBold's advance widths, in em. */
+const CHARACTER_WIDTHS = [
+  [/[ .,:;'!|ijlI·]/, 0.32],
+  [/[1frt()/-]/, 0.44],
+  [/[mwMW@%]/, 1.14],
+  [/[a-zà-ÿ0-9]/, 0.69],
+  [/[A-ZÀ-Þß]/, 0.83],
+];
+const FALLBACK_WIDTH = 1.1;
+
+function getCharacterWidth(character) {
+  return CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? FALLBACK_WIDTH;
+}
+
+/**
+ * Estimates a label's size, since native text cannot be measured synchronously. The label is drawn
+ * in a box of this size and is ellipsised when it is longer.
+ */
+export function measureLabel(text, kind) {
+  const { fontSize, height, padding, letterSpacing } = LABEL_METRICS[kind];
+  let width = 2 * padding;
+  for (const character of text) width += getCharacterWidth(character) * fontSize + letterSpacing;
+  return { width: Math.min(Math.ceil(width), MAX_LABEL_WIDTH), height };
+}
+
+/** Drops the leading word of a numbered desk's name: "Desk 4.12" becomes "4.12". */
+export function shortenDeskName(name) {
+  return name.match(/^\D+\s(\S*\d\S*)$/)?.[1] ?? name;
+}

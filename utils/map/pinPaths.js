@@ -1,0 +1,77 @@
+import { FAULT_GLYPH, getResourceGlyph } from './glyphs';
+import {
+  appendPath,
+  createCircleShape,
+  createPolylinePath,
+  createRoundedSquareShape,
+  createSlashShape,
+  placeShape,
+} from './svgPath';
+
+export const FAULT_RADIUS = 8;
+export const HIGHLIGHT_GAP = 5;
+const HALO_GAP = 14;
+const FAULT_SHAPE = createCircleShape(FAULT_RADIUS);
+
+/** The fault marker sits on the pin's upper right edge. */
+export function getFaultCentre({ x, y, radius }) {
+  const offset = radius * 0.7 + 4;
+  return { x: x + offset, y: y - offset };
+}
+
+function createBodyPaths(placedPins) {
+  const paths = { bodies: {}, details: {} };
+  const circleShapes = new Map();
+  for (const placedPin of placedPins) {
+    const { pin, radius, appearance } = placedPin;
+    if (!circleShapes.has(radius)) circleShapes.set(radius, createCircleShape(radius));
+    const isSquare = pin.resource.type === 'equipment';
+    const shape = isSquare ? createRoundedSquareShape(radius) : circleShapes.get(radius);
+    appendPath(paths.bodies, pin.state, placeShape(shape, placedPin));
+    if (pin.state === 'outOfService') {
+      appendPath(paths.details, pin.state, placeShape(createSlashShape(radius), placedPin));
+    }
+    if (appearance === 'icon') {
+      appendPath(paths.details, pin.state, placeShape(getResourceGlyph(pin.resource), placedPin));
+    }
+  }
+  return paths;
+}
+
+function joinPaths(placedPins, createPath) {
+  return placedPins.map(createPath).join('');
+}
+
+function createRingPath(placedPins, gap) {
+  return joinPaths(placedPins, (placedPin) =>
+    placeShape(createCircleShape(placedPin.radius + gap), placedPin),
+  );
+}
+
+/**
+ * Merges all pins into a fixed number of paths. `small` holds the pins at the level's `pinRadius`
+ * and `large` the markers above them; each has `bodies` and `details` by pin state.
+ */
+export function createPinPaths(placedPins, level, selectedResourceId) {
+  const smallPins = placedPins.filter(({ radius }) => radius <= level.pinRadius);
+  const largePins = placedPins.filter(({ radius }) => radius > level.pinRadius);
+  const selectedPins = placedPins.filter(({ pin }) => pin.resource.id === selectedResourceId);
+  const ownPins = placedPins.filter(({ pin }) => pin.isOwn);
+  const faultCentres = placedPins.filter(({ pin }) => pin.hasFault).map(getFaultCentre);
+  const raisedPins = largePins.filter(({ y, groundY }) => y < groundY);
+  return {
+    small: createBodyPaths(smallPins),
+    large: createBodyPaths(largePins),
+    stems: joinPaths(raisedPins, ({ x, y, groundY }) =>
+      createPolylinePath([
+        { x, y },
+        { x, y: groundY },
+      ]),
+    ),
+    halos: createRingPath([...new Set([...selectedPins, ...ownPins])], HALO_GAP),
+    ownRings: createRingPath(ownPins, HIGHLIGHT_GAP),
+    selectionRing: createRingPath(selectedPins, HIGHLIGHT_GAP),
+    faults: joinPaths(faultCentres, (centre) => placeShape(FAULT_SHAPE, centre)),
+    faultGlyphs: joinPaths(faultCentres, (centre) => placeShape(FAULT_GLYPH, centre)),
+  };
+}

@@ -1,0 +1,90 @@
+import { getBounds } from '../polygon';
+import { isPointInBox } from './box';
+import { placeLabels } from './labelPlacement';
+import { getLevelOfDetail, measureDeskSpacing } from './levelOfDetail';
+import { createPinLabelRequests, getPinObstacles } from './pinLabels';
+import { layOutPins } from './pinLayout';
+import { createPinPaths } from './pinPaths';
+import { createProjection, projectPolygon } from './projection';
+import { createFreeCountRequests, createZoneNameRequests, groupDesks } from './zoneLabels';
+import { createWallLayers, createZonePaths, findRoomZones, layOutZones } from './zoneLayout';
+
+const LABEL_MARGIN = 2;
+const PIN_MARGIN = 32;
+
+/** Precomputes what depends on the floor's layout alone. */
+export function analyseLayout(floor, zones, resources) {
+  return {
+    floor,
+    zones,
+    deskSpacingM: measureDeskSpacing(resources),
+    roomZones: findRoomZones(resources),
+  };
+}
+
+function expandViewport({ width, height }, margin) {
+  return { left: -margin, top: -margin, right: width + margin, bottom: height + margin };
+}
+
+function createLabels(context, placedPins, placedZones) {
+  const { floor, pins, camera, projection, viewport, level, selectedResourceId, texts } = context;
+  const visibleSize = { width: viewport.width, height: viewport.height - viewport.bottomInset };
+  const area = expandViewport(visibleSize, -LABEL_MARGIN);
+  const pinArea = expandViewport(visibleSize, PIN_MARGIN);
+  const nearPins = placedPins.filter(
+    (placedPin) =>
+      (!level.hasFreeCounts || placedPin.isSelectable || placedPin.pin.hasFault) &&
+      isPointInBox(placedPin, pinArea),
+  );
+  const deskGroups = (level.hasFreeCounts ? groupDesks(pins, floor) : []).map((group) => ({
+    ...group,
+    bounds: getBounds(projectPolygon(projection, group.corners)),
+  }));
+
+  const pinRequests = createPinLabelRequests({
+    ...context,
+    placedPins: nearPins.filter((placedPin) => isPointInBox(placedPin, area)),
+  });
+  const requests = [
+    ...pinRequests.highlights,
+    ...createFreeCountRequests(deskGroups, texts),
+    ...pinRequests.names,
+    ...createZoneNameRequests(placedZones, area, camera.pitch > 0),
+    ...pinRequests.desks,
+  ];
+  const obstacles = [...context.coveredBoxes, ...getPinObstacles(nearPins, level, selectedResourceId)];
+  return placeLabels(requests, obstacles, area);
+}
+
+/**
+ * Computes everything that one redraw shows, in screen coordinates.
+ *
+ * @param {object} options
+ * @param {ReturnType<typeof analyseLayout>} options.layout
+ * @param {import('./pinState').Pin[]} options.pins
+ * @param {import('./projection').Camera} options.camera
+ * @param {import('./projection').Viewport} options.viewport
+ * @param {{you: string, formatFreeCount: (count: number) => string}} options.texts
+ * @param {number} [options.overscan] Points drawn beyond each edge of the viewport.
+ * @param {import('../polygon').Box[]} [options.coveredBoxes] Controls that labels must avoid.
+ * @param {string | null} [options.selectedResourceId]
+ */
+export function buildScene({ layout, overscan = 0, coveredBoxes = [], ...options }) {
+  const { camera, viewport, selectedResourceId } = options;
+  const projection = createProjection(camera, viewport);
+  const level = getLevelOfDetail(camera, layout.deskSpacingM);
+  const drawnArea = expandViewport(viewport, overscan + PIN_MARGIN);
+  const context = { ...layout, ...options, coveredBoxes, projection, level, drawnArea };
+
+  const placedPins = layOutPins(context);
+  const placedZones = layOutZones(context);
+  return {
+    projection,
+    level,
+    placedPins,
+    zonePaths: createZonePaths(placedZones),
+    wallLayers: createWallLayers({ ...context, placedZones }),
+    pinPaths: createPinPaths(placedPins, level, selectedResourceId),
+    labels: createLabels(context, placedPins, placedZones),
+  };
+}

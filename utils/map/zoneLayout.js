@@ -1,0 +1,60 @@
+import { getBounds } from '../polygon';
+import { doBoxesOverlap, getBoxCorners } from './box';
+import { projectPolygon } from './projection';
+import { appendPath, createPolygonPath } from './svgPath';
+import { createWallPaths, createWalls, sortWallsIntoLayers } from './walls';
+
+const ROOM_WALL_HEIGHT_M = 2.4;
+const LOW_WALL_HEIGHT_M = 0.6;
+const SLAB_THICKNESS = 14;
+
+/** Returns the IDs of the zones that hold one room and no desk, mapped to that room's ID. */
+export function findRoomZones(resources) {
+  const roomIds = new Map();
+  const sharedZoneIds = new Set();
+  for (const { id, type, zoneId } of resources) {
+    if (type === 'desk' || (type === 'room' && roomIds.has(zoneId))) sharedZoneIds.add(zoneId);
+    if (type === 'room' && zoneId) roomIds.set(zoneId, id);
+  }
+  return new Map([...roomIds].filter(([zoneId]) => !sharedZoneIds.has(zoneId)));
+}
+
+/** Projects the zones that reach into `drawnArea`. A room's zone takes the tone of its state. */
+export function layOutZones({ zones, roomZones, pins, projection, drawnArea }) {
+  const roomPins = pins.filter((pin) => pin.resource.type === 'room');
+  const roomStates = new Map(roomPins.map((pin) => [pin.resource.id, pin.state]));
+  return zones
+    .map((zone) => {
+      const outline = projectPolygon(projection, zone.polygon);
+      const state = roomStates.get(roomZones.get(zone.id));
+      const tone = state && state !== 'neutral' ? state : 'open';
+      return { zone, outline, bounds: getBounds(outline), tone, isRoom: roomZones.has(zone.id) };
+    })
+    .filter(({ bounds }) => doBoxesOverlap(bounds, drawnArea));
+}
+
+/** Returns the path data of the zones' floors, by tone. */
+export function createZonePaths(placedZones) {
+  const paths = {};
+  for (const { outline, tone } of placedZones) appendPath(paths, tone, createPolygonPath(outline));
+  return paths;
+}
+
+/** Returns wall paths in drawing order: the slab's visible sides, then the zones' walls. */
+export function createWallLayers({ floor, placedZones, projection, camera }) {
+  if (camera.pitch === 0) return [];
+
+  const thickness = SLAB_THICKNESS * Math.sin(camera.pitch);
+  const corners = getBoxCorners({ left: 0, top: 0, right: floor.widthM, bottom: floor.heightM });
+  const underside = projectPolygon(projection, corners).map(({ x, y }) => ({
+    x,
+    y: y + thickness,
+  }));
+  const slabSides = createWalls(underside, thickness, 'slab').filter((wall) => wall.isFacingViewer);
+
+  const zoneWalls = placedZones.flatMap(({ outline, tone, isRoom }) => {
+    const heightM = isRoom ? ROOM_WALL_HEIGHT_M : LOW_WALL_HEIGHT_M;
+    return createWalls(outline, heightM * projection.rise, tone);
+  });
+  return [slabSides, ...sortWallsIntoLayers(zoneWalls)].map(createWallPaths);
+}
