@@ -1,0 +1,53 @@
+from enum import StrEnum
+from pathlib import Path
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, Column, Enum, exc, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+
+from floorspot.settings import DatabaseSettings
+
+CONNECTION_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def format_libpq_url(url: URL) -> str:
+    return url.set(drivername="postgresql").render_as_string(hide_password=False)
+
+
+def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        # Keeps request data out of exception messages, and so out of logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+def create_enum_column(enum_type: type[StrEnum]) -> Column[str]:
+    """Return a text column that stores the values of `enum_type`, as the API spells them."""
+    column_type = Enum(
+        enum_type,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+    return Column(column_type, nullable=False)

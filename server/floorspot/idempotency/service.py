@@ -1,0 +1,89 @@
+"""Gives a request that repeats an `Idempotency-Key` the result of the first."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Header, Request
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from floorspot.auth.dependencies import CurrentMember
+from floorspot.dependencies import Now, SessionDep
+from floorspot.idempotency.models import IdempotencyKeyRow
+from floorspot.schemas import Schema
+
+DEFAULT_RETENTION = timedelta(days=1)
+
+ResponseT = TypeVar("ResponseT", bound=Schema)
+
+
+@dataclass(frozen=True)
+class Idempotency:
+    session: AsyncSession
+    membership_id: UUID
+    path: str
+    key: str | None
+    now: datetime
+
+    async def run_once(
+        self,
+        response_type: type[ResponseT],
+        operation: Callable[[], Awaitable[ResponseT]],
+        retention: timedelta | None = DEFAULT_RETENTION,
+    ) -> ResponseT:
+        """Return the stored response for this key, or run `operation` and store its response.
+
+        The key is written in the same transaction as the operation: a concurrent duplicate waits
+        for it, and a failure frees it. `operation` must therefore neither commit nor roll back,
+        except to a savepoint. With `retention=None` the key never expires.
+        """
+        if self.key is None:
+            return await operation()
+
+        is_this_key = (
+            (col(IdempotencyKeyRow.membership_id) == self.membership_id)
+            & (col(IdempotencyKeyRow.path) == self.path)
+            & (col(IdempotencyKeyRow.key) == self.key)
+        )
+        if not await self._insert_key(retention):
+            stored = await self.session.exec(select(IdempotencyKeyRow).where(is_this_key))
+            return response_type.model_validate_json(stored.one().response_json or "")
+
+        response = await operation()
+        await self.session.exec(
+            update(IdempotencyKeyRow)
+            .where(is_this_key)
+            .values(response_json=response.model_dump_json())
+        )
+        return response
+
+    async def _insert_key(self, retention: timedelta | None) -> bool:
+        result = await self.session.exec(
+            insert(IdempotencyKeyRow)
+            .values(
+                membership_id=self.membership_id,
+                path=self.path,
+                key=self.key,
+                expires_at=self.now + retention if retention else None,
+            )
+            .on_conflict_do_nothing()
+            .returning(col(IdempotencyKeyRow.key))
+        )
+        return result.first() is not None
+
+
+async def _get_idempotency(
+    request: Request,
+    session: SessionDep,
+    member: CurrentMember,
+    now: Now,
+    key: Annotated[str | None, Header(alias="Idempotency-Key", pattern=r"^[ -~]{1,200}$")] = None,
+) -> Idempotency:
+    return Idempotency(session, member.id, request.scope["path"], key, now)
+
+
+IdempotencyDep = Annotated[Idempotency, Depends(_get_idempotency)]

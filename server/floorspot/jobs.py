@@ -1,0 +1,51 @@
+"""Periodic jobs. Every worker runs them, so a job claims its rows by conditional update."""
+
+import logging
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from floorspot.context import AppContext
+from floorspot.database import CONNECTION_ERRORS
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class Job:
+    function: Callable[[AsyncSession, datetime], Awaitable[object]]
+    interval: timedelta
+
+
+JOBS: list[Job] = []
+
+
+async def run_job(context: AppContext, job: Job) -> None:
+    try:
+        async with context.session_factory() as session:
+            await job.function(session, context.clock.now())
+            await session.commit()
+    except CONNECTION_ERRORS:
+        logger.warning("Job %s postponed: the database is unavailable.", job.function.__name__)
+
+
+async def run_all_jobs(context: AppContext) -> None:
+    for job in JOBS:
+        await run_job(context, job)
+
+
+def create_scheduler(context: AppContext) -> AsyncIOScheduler:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    for job in JOBS:
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=(context, job),
+            name=job.function.__name__,
+            seconds=job.interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+        )
+    return scheduler

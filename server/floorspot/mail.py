@@ -1,0 +1,65 @@
+import asyncio
+import logging
+from dataclasses import dataclass
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from typing import Protocol
+
+import aiosmtplib
+
+from floorspot.errors import DomainError
+from floorspot.settings import SmtpSettings
+
+logger = logging.getLogger(__name__)
+
+
+class MailUnavailableError(DomainError):
+    status_code = 503
+    code = "mail_unavailable"
+    message = "The SMTP server did not accept the message."
+
+
+@dataclass(frozen=True)
+class Mail:
+    to: str
+    subject: str
+    text: str
+
+
+class Mailer(Protocol):
+    async def send(self, mail: Mail) -> None:
+        """Deliver `mail` or raise `MailUnavailableError`."""
+
+
+class SmtpMailer:
+    def __init__(self, settings: SmtpSettings) -> None:
+        self._settings = settings
+
+    async def send(self, mail: Mail) -> None:
+        settings = self._settings
+        password = settings.smtp_password
+        try:
+            async with asyncio.timeout(settings.smtp_timeout_seconds):
+                await aiosmtplib.send(
+                    self._build_message(mail),
+                    hostname=settings.smtp_host,
+                    port=settings.smtp_port,
+                    username=settings.smtp_username,
+                    password=password.get_secret_value() if password else None,
+                    use_tls=settings.smtp_security == "tls",
+                    start_tls=settings.smtp_security == "starttls",
+                    cert_bundle=settings.smtp_ca_file,
+                )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            logger.warning("SMTP delivery via %s failed: %r", settings.smtp_host, error)
+            raise MailUnavailableError from error
+
+    def _build_message(self, mail: Mail) -> EmailMessage:
+        message = EmailMessage()
+        message["From"] = self._settings.smtp_sender
+        message["To"] = mail.to
+        message["Subject"] = " ".join(mail.subject.split())
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+        message.set_content(mail.text)
+        return message

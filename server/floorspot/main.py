@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from floorspot.clock import Clock
+from floorspot.context import AppContext, create_context
+from floorspot.error_handlers import ErrorResponse, add_error_handlers
+from floorspot.jobs import create_scheduler
+from floorspot.mail import Mailer
+from floorspot.middleware import ServerTimeMiddleware
+from floorspot.notifications.push import PushGateway
+from floorspot.routes import ROUTERS
+from floorspot.settings import Settings
+
+MAX_BODY_BYTES = 1024 * 1024
+"""The default limit. Upload routes pass their own `max_body_size`."""
+
+
+def create_api() -> FastAPI:
+    """Return the routes without their runtime services, which suffices for the OpenAPI file."""
+    app = FastAPI(
+        title="Floorspot",
+        version="1.0.0",
+        lifespan=_run_background_services,
+        max_body_size=MAX_BODY_BYTES,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        docs=None,
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(
+    settings: Settings, mailer: Mailer, push_gateway: PushGateway, clock: Clock
+) -> FastAPI:
+    app = create_api()
+    app.state.context = create_context(settings, mailer, push_gateway, clock)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
+    app.add_middleware(ServerTimeMiddleware, clock=clock)
+    return app
+
+
+@asynccontextmanager
+async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with AsyncExitStack() as stack:
+        stack.push_async_callback(context.engine.dispose)
+        if context.settings.run_jobs:
+            scheduler = create_scheduler(context)
+            scheduler.start()
+            stack.callback(scheduler.shutdown)
+        yield

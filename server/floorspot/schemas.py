@@ -1,0 +1,99 @@
+"""The base class of API schemas and the field types that they share."""
+
+import unicodedata
+from datetime import UTC, date, datetime
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
+
+MAX_NAME_LENGTH = 100
+MAX_DESCRIPTION_LENGTH = 500
+MIN_YEAR = 2000
+MAX_YEAR = 2200
+
+
+class Schema(BaseModel):
+    """snake_case in Python, camelCase in JSON. `model_validate` also accepts rows."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def create_field_error(field_code: str, message: str) -> PydanticCustomError:
+    """Return the error that a validator raises to report `field_code` in a 422's `fields`."""
+    return PydanticCustomError(
+        "field_error", "{detail}", {"field_code": field_code, "detail": message}
+    )
+
+
+def _reject_nul(text: str) -> str:
+    if "\x00" in text:
+        raise create_field_error("invalid", "Text must not contain the NUL character.")
+    return text
+
+
+def _normalize_line(text: str) -> str:
+    return unicodedata.normalize("NFC", " ".join(_reject_nul(text).split()))
+
+
+def _require_text(text: str) -> str:
+    if not text:
+        raise create_field_error("required", "Text must not be blank.")
+    return text
+
+
+def normalize_email(address: str) -> str:
+    """Return `address` trimmed and in lower case. Raises `ValueError` if it is malformed."""
+    try:
+        # test_environment turns DNS look-ups off and admits the reserved top-level domain.
+        return validate_email(address.strip(), test_environment=True).normalized.lower()
+    except EmailNotValidError as error:
+        raise create_field_error("invalid_email", str(error)) from error
+
+
+def _check_year(day: date) -> date:
+    if not MIN_YEAR <= day.year <= MAX_YEAR:
+        raise create_field_error("invalid", f"The year must be from {MIN_YEAR} to {MAX_YEAR}.")
+    return day
+
+
+def _convert_to_utc(instant: datetime) -> datetime:
+    _check_year(instant)
+    return instant.astimezone(UTC)
+
+
+Line = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH),
+    AfterValidator(_normalize_line),
+]
+"""One line, possibly empty, with runs of white space collapsed."""
+
+Name = Annotated[Line, AfterValidator(_require_text)]
+
+Description = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_DESCRIPTION_LENGTH),
+    AfterValidator(_reject_nul),
+]
+"""Several lines, possibly empty. The length counts Unicode code points."""
+
+EmailAddress = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+Instant = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
+LocalDate = Annotated[date, AfterValidator(_check_year)]
