@@ -1,5 +1,6 @@
 """The base class of API schemas and the field types that they share."""
 
+import re
 import unicodedata
 from datetime import UTC, date, datetime
 from typing import Annotated
@@ -20,6 +21,8 @@ MAX_NAME_LENGTH = 100
 MAX_DESCRIPTION_LENGTH = 500
 MIN_YEAR = 2000
 MAX_YEAR = 2200
+
+_PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ()./-]*[0-9]){2,20}\)?")
 
 
 class Schema(BaseModel):
@@ -67,6 +70,20 @@ def normalize_email(address: str) -> str:
         raise create_field_error("invalid_email", str(error)) from error
 
 
+def _normalize_phone(text: str) -> str | None:
+    # Contacts apps wrap copied numbers in direction marks (Cf) and use typographic dashes (Pd).
+    phone = "".join(
+        "-" if unicodedata.category(char) == "Pd" else str(unicodedata.decimal(char, char))
+        for char in unicodedata.normalize("NFKC", text)
+        if unicodedata.category(char) != "Cf"
+    ).strip()
+    if phone and not _PHONE_PATTERN.fullmatch(phone):
+        raise create_field_error(
+            "invalid_phone", "Expected 2 to 20 digits, with an optional + and the separators ()./-"
+        )
+    return phone or None
+
+
 def _check_year(day: date) -> date:
     if not MIN_YEAR <= day.year <= MAX_YEAR:
         raise create_field_error("invalid", f"The year must be from {MIN_YEAR} to {MAX_YEAR}.")
@@ -93,6 +110,9 @@ Description = Annotated[
     AfterValidator(_reject_nul),
 ]
 """Several lines, possibly empty. The length counts Unicode code points."""
+
+PhoneNumber = Annotated[Line, AfterValidator(_normalize_phone)]
+"""Keeps the member's grouping of digits. A blank value becomes None."""
 
 EmailAddress = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
 Instant = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]

@@ -1,9 +1,13 @@
+import re
 import unicodedata
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, true
 
 # Letters that Unicode does not decompose into a base letter and a mark, and typographic quotes.
 _REPLACEMENTS = str.maketrans(
     {"ø": "o", "ł": "l", "đ": "d", "ð": "d", "ı": "i", "æ": "ae", "œ": "oe", "þ": "th", "’": "'"}
 )
+_WORD_SEPARATORS = re.compile(r"[\s,;·-]+")
 
 
 def fold_text(text: str) -> str:
@@ -11,3 +15,14 @@ def fold_text(text: str) -> str:
     decomposed = unicodedata.normalize("NFKD", text).casefold()
     unmarked = "".join(char for char in decomposed if not unicodedata.combining(char))
     return unmarked.translate(_REPLACEMENTS)
+
+
+def split_query(query: str) -> list[str]:
+    """Return the folded words of `query`."""
+    return [word for word in _WORD_SEPARATORS.split(fold_text(query)) if word]
+
+
+def contains_query(folded_column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Return the condition that `folded_column` contains every word of `query`, in any order."""
+    words = split_query(query)
+    return and_(true(), *(folded_column.contains(word, autoescape=True) for word in words))
