@@ -23,6 +23,7 @@ class FileRow(SQLModel, table=True):
     purpose: FilePurpose = Field(sa_column=create_enum_column(FilePurpose))
     content_type: str
     content: bytes = Field(repr=False)
+    # The upright size of the upload. `content` may be downscaled, which rounds the aspect ratio.
     width_px: int
     height_px: int
     dark_file_id: UUID | None = Field(default=None, foreign_key="files.id", ondelete="SET NULL")
