@@ -24,6 +24,9 @@ class FaultStatus(StrEnum):
     REJECTED = "rejected"
 
 
+UNRESOLVED_STATUSES = (FaultStatus.OPEN, FaultStatus.IN_PROGRESS)
+
+
 class FaultRow(SQLModel, table=True):
     __tablename__ = "faults"
     __table_args__ = (
