@@ -8,6 +8,7 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from floorspot.bookings.expiry import expire_bookings
 from floorspot.context import AppContext
 from floorspot.database import CONNECTION_ERRORS
 
@@ -20,7 +21,9 @@ class Job:
     interval: timedelta
 
 
-JOBS: list[Job] = []
+JOBS = [
+    Job(expire_bookings, timedelta(seconds=5)),
+]
 
 
 async def run_job(context: AppContext, job: Job) -> None:

@@ -33,13 +33,13 @@ class BookingRow(SQLModel, table=True):
     __tablename__ = "bookings"
     __table_args__ = (
         CheckConstraint('start <= "end"', name="ck_bookings_period"),
-        ExcludeConstraint(  # type: ignore[no-untyped-call]
+        ExcludeConstraint(
             ("resource_id", "="),
             (text(PERIOD_SQL), "&&"),
             where=text(HOLDING_STATES_SQL),
             name=RESOURCE_OVERLAP_CONSTRAINT,
         ),
-        ExcludeConstraint(  # type: ignore[no-untyped-call]
+        ExcludeConstraint(
             ("membership_id", "="),
             (text(PERIOD_SQL), "&&"),
             where=text(f"{HOLDING_STATES_SQL} AND resource_type = 'desk'"),
@@ -54,9 +54,16 @@ class BookingRow(SQLModel, table=True):
         ),
         Index("ix_bookings_membership_start", "membership_id", "start", "id"),
         Index(
+            "ix_bookings_membership_holding",
+            "membership_id",
+            "start",
+            "id",
+            postgresql_where=text(HOLDING_STATES_SQL),
+        ),
+        Index(
             "ix_bookings_deadline", "check_in_deadline", postgresql_where=text("state = 'booked'")
         ),
-        Index("ix_bookings_end", "end", postgresql_where=text("state = 'checkedIn'")),
+        Index("ix_bookings_end", "end", postgresql_where=text(HOLDING_STATES_SQL)),
         Index(
             "ix_bookings_reminder",
             "reminder_at",
@@ -77,6 +84,7 @@ class BookingRow(SQLModel, table=True):
     source: BookingSource = Field(
         default=BookingSource.NORMAL, sa_column=create_enum_column(BookingSource)
     )
+    # `start` plus the auto-release time at creation. May exceed `end`, which then closes check-in.
     check_in_deadline: datetime
     reminder_at: datetime | None = None
     is_reminder_sent: bool = False

@@ -303,7 +303,7 @@ def upgrade() -> None:
         "bookings",
         ["end"],
         unique=False,
-        postgresql_where=sa.text("state = 'checkedIn'"),
+        postgresql_where=sa.text("state IN ('booked', 'checkedIn')"),
     )
     op.create_index(
         "ix_bookings_floor_period",
@@ -311,6 +311,13 @@ def upgrade() -> None:
         ["floor_id", sa.literal_column('tstzrange(start, "end")')],
         unique=False,
         postgresql_using="gist",
+        postgresql_where=sa.text("state IN ('booked', 'checkedIn')"),
+    )
+    op.create_index(
+        "ix_bookings_membership_holding",
+        "bookings",
+        ["membership_id", "start", "id"],
+        unique=False,
         postgresql_where=sa.text("state IN ('booked', 'checkedIn')"),
     )
     op.create_index(

@@ -1,0 +1,39 @@
+"""SQL conditions on `bookings`, spelt so that PostgreSQL can use the partial indexes."""
+
+from datetime import datetime
+
+from sqlalchemy import BindParameter, ColumnElement, DateTime, cast, func, literal_column
+from sqlmodel import col
+
+from floorspot.bookings.models import BookingRow
+
+InstantParameter = datetime | BindParameter[datetime]
+
+_BOOKED: ColumnElement[str] = literal_column("'booked'")
+_CHECKED_IN: ColumnElement[str] = literal_column("'checkedIn'")
+
+IS_HOLDING: ColumnElement[bool] = col(BookingRow.state).in_([_BOOKED, _CHECKED_IN])
+"""The stored state holds the resource. This is what the exclusion constraints see."""
+
+
+def is_overdue(now: InstantParameter) -> ColumnElement[bool]:
+    """Match a holding booking whose auto-release or completion is due but not yet stored."""
+    return IS_HOLDING & _has_expired(now)
+
+
+def is_active(now: InstantParameter) -> ColumnElement[bool]:
+    """Match a running or future booking. Reads use this, so a late job changes no result."""
+    return IS_HOLDING & ~_has_expired(now)
+
+
+def overlaps(start: InstantParameter, end: InstantParameter) -> ColumnElement[bool]:
+    """Match a booking that overlaps the half-open interval from `start` to `end`."""
+    instant_type = DateTime(timezone=True)
+    period = func.tstzrange(col(BookingRow.start), col(BookingRow.end))
+    return period.bool_op("&&")(func.tstzrange(cast(start, instant_type), cast(end, instant_type)))
+
+
+def _has_expired(now: InstantParameter) -> ColumnElement[bool]:
+    return (col(BookingRow.end) <= now) | (
+        (col(BookingRow.state) == _BOOKED) & (col(BookingRow.check_in_deadline) <= now)
+    )
