@@ -12,3 +12,11 @@ class MemoryMailer:
         if not self.is_available:
             raise MailUnavailableError
         self.outbox.append(mail)
+
+
+class ConsoleMailer(MemoryMailer):
+    """Also prints each subject, which for a sign-in holds the code."""
+
+    async def send(self, mail: Mail) -> None:
+        await super().send(mail)
+        print(f"Mail to {mail.to}: {mail.subject}", flush=True)

@@ -8,6 +8,7 @@ from floorspot.clock import Clock
 from floorspot.database import create_database_engine
 from floorspot.mail import Mailer
 from floorspot.notifications.push import PUSH_GATEWAY_KEY, PushGateway
+from floorspot.realtime.hub import EventHub
 from floorspot.settings import Settings
 
 
@@ -20,6 +21,7 @@ class AppContext:
     clock: Clock
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    event_hub: EventHub
 
 
 def create_context(
@@ -29,4 +31,6 @@ def create_context(
     session_factory = async_sessionmaker(
         engine, class_=AsyncSession, expire_on_commit=False, info={PUSH_GATEWAY_KEY: push_gateway}
     )
-    return AppContext(settings, mailer, clock, engine, session_factory)
+    return AppContext(
+        settings, mailer, clock, engine, session_factory, EventHub(settings.database_url)
+    )

@@ -1,5 +1,6 @@
 from enum import StrEnum
 from pathlib import Path
+from typing import Any
 
 from alembic import command
 from alembic.config import Config
@@ -11,6 +12,14 @@ from floorspot.settings import DatabaseSettings
 CONNECTION_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
+# The keepalives detect within half a minute a database host that vanished without a TCP reset.
+CONNECT_OPTIONS: dict[str, Any] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
 
@@ -30,7 +39,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         # Keeps request data out of exception messages, and so out of logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECT_OPTIONS,
     )
 
 

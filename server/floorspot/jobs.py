@@ -8,9 +8,12 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from floorspot.auth.jobs import prune_credentials
 from floorspot.bookings.expiry import expire_bookings
 from floorspot.context import AppContext
 from floorspot.database import CONNECTION_ERRORS
+from floorspot.idempotency.service import prune_idempotency_keys
+from floorspot.notifications.reminders import send_reminders
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +26,9 @@ class Job:
 
 JOBS = [
     Job(expire_bookings, timedelta(seconds=5)),
+    Job(send_reminders, timedelta(seconds=5)),
+    Job(prune_credentials, timedelta(minutes=10)),
+    Job(prune_idempotency_keys, timedelta(minutes=10)),
 ]
 
 

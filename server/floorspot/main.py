@@ -3,13 +3,14 @@ from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from floorspot.clock import Clock
 from floorspot.context import AppContext, create_context
 from floorspot.error_handlers import ErrorResponse, add_error_handlers
 from floorspot.jobs import create_scheduler
 from floorspot.mail import Mailer
-from floorspot.middleware import ServerTimeMiddleware
+from floorspot.middleware import PayloadTooLargeMiddleware, ServerTimeMiddleware
 from floorspot.notifications.push import PushGateway
 from floorspot.routes import ROUTERS
 from floorspot.settings import Settings
@@ -24,7 +25,6 @@ def create_api() -> FastAPI:
         title="Floorspot",
         version="1.0.0",
         lifespan=_run_background_services,
-        max_body_size=MAX_BODY_BYTES,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         docs=None,
@@ -40,6 +40,9 @@ def create_app(
 ) -> FastAPI:
     app = create_api()
     app.state.context = create_context(settings, mailer, push_gateway, clock)
+    # Each middleware wraps those added before it.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
+    app.add_middleware(PayloadTooLargeMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
     app.add_middleware(ServerTimeMiddleware, clock=clock)
     return app
@@ -50,6 +53,7 @@ async def _run_background_services(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.engine.dispose)
+        await stack.enter_async_context(context.event_hub.run())
         if context.settings.run_jobs:
             scheduler = create_scheduler(context)
             scheduler.start()

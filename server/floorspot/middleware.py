@@ -2,6 +2,8 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from floorspot.clock import Clock
+from floorspot.error_handlers import render_error
+from floorspot.errors import PayloadTooLargeError
 
 
 class ServerTimeMiddleware:
@@ -19,3 +21,23 @@ class ServerTimeMiddleware:
             await send(message)
 
         await self._app(scope, receive, send_with_time)
+
+
+class PayloadTooLargeMiddleware:
+    """Replaces the plain-text 413 of Starlette's body limit, which bypasses the error handlers."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_or_replace(message: Message) -> None:
+            nonlocal is_replaced
+            if message.get("status") == PayloadTooLargeError.status_code:
+                is_replaced = True
+                await render_error(PayloadTooLargeError())(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await self._app(scope, receive, send_or_replace)

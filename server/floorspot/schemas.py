@@ -3,7 +3,9 @@
 import re
 import unicodedata
 from datetime import UTC, date, datetime
+from functools import cache
 from typing import Annotated
+from zoneinfo import available_timezones
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import (
@@ -84,6 +86,19 @@ def _normalize_phone(text: str) -> str | None:
     return phone or None
 
 
+@cache
+def _get_timezones_by_lower_name() -> dict[str, str]:
+    # The two omitted keys are files of the host's zone database, which no phone knows.
+    return {name.lower(): name for name in available_timezones() - {"localtime", "Factory"}}
+
+
+def _normalize_timezone(name: str) -> str:
+    timezone = _get_timezones_by_lower_name().get(name.lower().replace(" ", "_"))
+    if timezone is None:
+        raise create_field_error("invalid_timezone", "Expected an IANA name such as Europe/Berlin.")
+    return timezone
+
+
 def _check_year(day: date) -> date:
     if not MIN_YEAR <= day.year <= MAX_YEAR:
         raise create_field_error("invalid", f"The year must be from {MIN_YEAR} to {MAX_YEAR}.")
@@ -115,5 +130,6 @@ PhoneNumber = Annotated[Line, AfterValidator(_normalize_phone)]
 """Keeps the member's grouping of digits. A blank value becomes None."""
 
 EmailAddress = Annotated[str, Field(max_length=320), AfterValidator(normalize_email)]
+Timezone = Annotated[Name, AfterValidator(_normalize_timezone)]
 Instant = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
 LocalDate = Annotated[date, AfterValidator(_check_year)]

@@ -1,6 +1,6 @@
 """Each pytest process has one temporary database and one app; each test starts with no rows."""
 
-from contextlib import closing
+from contextlib import ExitStack, closing
 
 import pytest
 from fastapi.testclient import TestClient
@@ -9,6 +9,7 @@ from sqlalchemy import create_engine
 from dev.clock import AdjustableClock
 from dev.databases import create_temporary_database, get_database_name
 from dev.mail import MemoryMailer
+from dev.server_process import start_server, wait_until
 from floorspot.database import parse_database_url
 from floorspot.jobs import run_all_jobs
 from floorspot.main import create_app
@@ -109,6 +110,33 @@ def run_jobs(app, client):
 def event_recorder(database_url):
     with closing(EventRecorder(database_url)) as recorder:
         yield recorder
+
+
+@pytest.fixture
+def start_servers(factory, clock, settings):
+    """Return a function that starts production servers on the test database.
+
+    They run their jobs and follow the system clock, and so does `clock` in such a test.
+    """
+    clock.resume()
+    secret_key = settings.secret_key.get_secret_value()
+    with ExitStack() as stack:
+
+        def start(server_count=1, **options):
+            options = {"DATABASE_POOL_SIZE": "5", **options}
+            servers = [
+                stack.enter_context(start_server(settings.database_url, secret_key, **options))
+                for _ in range(server_count)
+            ]
+            wait_until(lambda: all(server.is_ready() for server in servers))
+            return servers
+
+        yield start
+
+
+@pytest.fixture
+def server_processes(start_servers):
+    return start_servers(2)
 
 
 @pytest.fixture

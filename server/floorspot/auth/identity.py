@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, bindparam, join, select
+from sqlalchemy import Row, SQLColumnExpression, bindparam, join, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -57,7 +57,7 @@ class Member:
 
 
 _MEMBERS = join(MembershipRow, OrganisationRow)
-_MEMBER_COLUMNS = (
+_MEMBER_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
     col(MembershipRow.id),
     col(MembershipRow.org_id),
     col(MembershipRow.user_id),

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Request
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, select, update
+from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.dependencies import CurrentMember
@@ -87,3 +87,7 @@ async def _get_idempotency(
 
 
 IdempotencyDep = Annotated[Idempotency, Depends(_get_idempotency)]
+
+
+async def prune_idempotency_keys(session: AsyncSession, now: datetime) -> None:
+    await session.exec(delete(IdempotencyKeyRow).where(col(IdempotencyKeyRow.expires_at) < now))

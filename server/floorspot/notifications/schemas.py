@@ -1,8 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from floorspot.faults.models import FaultCategory, FaultStatus
-from floorspot.notifications.models import NotificationKind
+from floorspot.notifications.models import DevicePlatform, NotificationKind
+from floorspot.pagination import MAX_LIMIT, Page
 from floorspot.schemas import Schema
 
 
@@ -26,3 +29,18 @@ class Notification(Schema):
     fault_id: UUID | None
     created_at: datetime
     read_at: datetime | None
+
+
+class NotificationPage(Page[Notification]):
+    unread_count: int
+
+
+class NotificationsRead(Schema):
+    """Without `ids`, all of the member's notifications are marked."""
+
+    ids: list[UUID] | None = Field(default=None, max_length=MAX_LIMIT)
+
+
+class DeviceTokenUpdate(Schema):
+    token: str | None = Field(pattern=r"^[!-~]+$", max_length=512)
+    platform: DevicePlatform

@@ -15,6 +15,7 @@ _NOTIFY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 class CloseCode(IntEnum):
+    POLICY_VIOLATION = 1008
     TRY_AGAIN_LATER = 1013
     UNAUTHENTICATED = 4401
     MEMBERSHIP_CHANGED = 4403

@@ -1,0 +1,112 @@
+"""Operator commands: `python -m floorspot.cli --help`."""
+
+import argparse
+import asyncio
+import json
+from copy import deepcopy
+from pathlib import Path
+
+import uvicorn
+from pydantic import ValidationError
+from sqlmodel.ext.asyncio.session import AsyncSession
+from uvicorn.config import LOGGING_CONFIG
+
+from floorspot.database import CONNECTION_ERRORS, create_database_engine, migrate_database
+from floorspot.main import create_api
+from floorspot.organisations.creation import OrganisationCreate, create_organisation
+from floorspot.settings import DatabaseSettings, ProductionSettings, load_settings
+
+DEFAULT_OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def run_server(arguments: argparse.Namespace) -> None:
+    # Fails once here instead of in every worker that uvicorn starts.
+    load_settings(ProductionSettings)
+    log_config = deepcopy(LOGGING_CONFIG)
+    log_config["root"] = {"handlers": ["default"], "level": "WARNING"}
+    uvicorn.run(
+        "floorspot.production:create_production_app",
+        factory=True,
+        host=arguments.host,
+        port=arguments.port,
+        workers=arguments.workers,
+        access_log=arguments.access_log,
+        log_config=log_config,
+        server_header=False,
+        timeout_graceful_shutdown=15,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        # Events are short, and a compressor for each connection costs memory and CPU time.
+        ws_per_message_deflate=False,
+    )
+
+
+def run_migrations(_arguments: argparse.Namespace) -> None:
+    migrate_database(load_settings(DatabaseSettings).database_url)
+    print("The database schema is up to date.")
+
+
+def add_organisation(arguments: argparse.Namespace) -> None:
+    try:
+        values = OrganisationCreate.model_validate(arguments)
+    except ValidationError as error:
+        problems = [
+            f"--{str(item['loc'][0]).replace('_', '-')}: {item['msg']}" for item in error.errors()
+        ]
+        raise SystemExit("\n".join(problems)) from None
+    asyncio.run(_store_organisation(load_settings(DatabaseSettings), values))
+    print(f"Created {values.name}. {values.admin_email} can now sign in as its admin.")
+
+
+async def _store_organisation(settings: DatabaseSettings, values: OrganisationCreate) -> None:
+    engine = create_database_engine(settings)
+    try:
+        async with AsyncSession(engine) as session:
+            await create_organisation(session, values)
+            await session.commit()
+    finally:
+        await engine.dispose()
+
+
+def export_openapi(arguments: argparse.Namespace) -> None:
+    document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
+    arguments.output.write_text(f"{document}\n", encoding="utf-8")
+
+
+def create_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(prog="python -m floorspot.cli")
+    commands = parser.add_subparsers(required=True)
+
+    serve = commands.add_parser("serve", help="run the production server")
+    serve.add_argument("--host", default="127.0.0.1")
+    serve.add_argument("--port", type=int, default=8000)
+    serve.add_argument("--workers", type=int, default=2)
+    serve.add_argument("--access-log", action="store_true", help="log every request line")
+    serve.set_defaults(command=run_server)
+
+    migrate = commands.add_parser("migrate", help="apply pending database migrations")
+    migrate.set_defaults(command=run_migrations)
+
+    create = commands.add_parser("create-organisation", help="add an organisation and its admin")
+    create.add_argument("--name", required=True)
+    create.add_argument("--timezone", required=True, help="an IANA name such as Europe/Berlin")
+    create.add_argument("--admin-email", required=True)
+    create.set_defaults(command=add_organisation)
+
+    export = commands.add_parser("export-openapi", help="write the OpenAPI file")
+    export.add_argument("--output", type=Path, default=DEFAULT_OPENAPI_PATH)
+    export.set_defaults(command=export_openapi)
+    return parser
+
+
+def main(argv: list[str] | None = None) -> None:
+    arguments = create_parser().parse_args(argv)
+    try:
+        arguments.command(arguments)
+    except CONNECTION_ERRORS as error:
+        reason = str(error).partition("\n")[0]
+        raise SystemExit(f"Cannot use the database at DATABASE_URL: {reason}") from None
+
+
+if __name__ == "__main__":
+    main()
