@@ -105,7 +105,9 @@ def test_housekeeper_is_not_notified_of_their_own_report(
     assert list_notifications(housekeeper) == []
 
 
-def test_report_resent_a_year_later_creates_one_fault(post_fault, factory, employee, clock, run_jobs):
+def test_report_resent_a_year_later_creates_one_fault(
+    post_fault, factory, employee, clock, run_jobs
+):
     first_response = post_fault(key="report-1")
     clock.advance(days=365)
     # The jobs delete expired keys and sessions, so the reporter signs in again.
