@@ -14,6 +14,7 @@ from dev.databases import (
     get_database_url,
     replace_database_name,
 )
+from dev.demo import seed_demo_data
 from dev.logins import TEST_LOGINS
 from floorspot.database import migrate_database
 
@@ -43,6 +44,7 @@ def print_test_logins() -> None:
 async def serve(database_url: str, port: int, has_demo_data: bool) -> None:
     app = create_dev_app(database_url)
     if has_demo_data:
+        await seed_demo_data(app.state.context)
         print_test_logins()
     # Listens on every interface, so that a phone in the same network can connect.
     config = uvicorn.Config(

@@ -12,6 +12,7 @@ from floorspot.auth.jobs import prune_credentials
 from floorspot.bookings.expiry import expire_bookings
 from floorspot.context import AppContext
 from floorspot.database import CONNECTION_ERRORS
+from floorspot.files.pruning import prune_unused_files
 from floorspot.idempotency.service import prune_idempotency_keys
 from floorspot.notifications.reminders import send_reminders
 
@@ -28,6 +29,7 @@ JOBS = [
     Job(expire_bookings, timedelta(seconds=5)),
     Job(send_reminders, timedelta(seconds=5)),
     Job(prune_credentials, timedelta(minutes=10)),
+    Job(prune_unused_files, timedelta(hours=1)),
     Job(prune_idempotency_keys, timedelta(minutes=10)),
 ]
 

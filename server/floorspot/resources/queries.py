@@ -1,0 +1,69 @@
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import Select, bindparam, select, tuple_
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from floorspot.errors import NotFoundError
+from floorspot.floors.models import FloorRow
+from floorspot.pagination import CursorText, Page, decode_cursor, split_page
+from floorspot.resources.located import RESOURCE_COLUMNS, SELECT_LOCATED_RESOURCES
+from floorspot.resources.models import ResourceRow
+from floorspot.resources.schemas import LocatedResource, Resource
+from floorspot.text_search import contains_query
+
+_SORT_KEY = (col(ResourceRow.search_name), col(ResourceRow.id))
+_CURSOR_ADAPTER = TypeAdapter(tuple[CursorText, UUID])
+_RESOURCE_LIST_ADAPTER = TypeAdapter(list[Resource])
+
+_SELECT_LAYOUT_VERSION = select(col(FloorRow.layout_version)).where(
+    col(FloorRow.id) == bindparam("floor_id"),
+    col(FloorRow.org_id) == bindparam("org_id"),
+    col(FloorRow.deleted_at).is_(None),
+)
+_SELECT_FLOOR_RESOURCES: Select[Any] = (
+    select(*RESOURCE_COLUMNS)
+    .where(
+        col(ResourceRow.floor_id) == bindparam("floor_id"), col(ResourceRow.deleted_at).is_(None)
+    )
+    .order_by(*_SORT_KEY)
+)
+
+
+async def get_layout_version(session: AsyncSession, org_id: UUID, floor_id: UUID) -> int:
+    connection = await session.connection()
+    version: int | None = await connection.scalar(
+        _SELECT_LAYOUT_VERSION, {"org_id": org_id, "floor_id": floor_id}
+    )
+    if version is None:
+        raise NotFoundError(f"Floor {floor_id} does not exist.")
+    return version
+
+
+async def list_floor_resources(session: AsyncSession, floor_id: UUID) -> list[Resource]:
+    connection = await session.connection()
+    result = await connection.execute(_SELECT_FLOOR_RESOURCES, {"floor_id": floor_id})
+    names = list(result.keys())
+    return _RESOURCE_LIST_ADAPTER.validate_python(
+        [dict(zip(names, row, strict=True)) for row in result.all()]
+    )
+
+
+async def search_resources_by_name(
+    session: AsyncSession, org_id: UUID, query: str, cursor: str | None, limit: int
+) -> Page[LocatedResource]:
+    statement = SELECT_LOCATED_RESOURCES.add_columns(col(ResourceRow.search_name)).where(
+        col(ResourceRow.org_id) == org_id,
+        col(ResourceRow.deleted_at).is_(None),
+        contains_query(col(ResourceRow.search_name), query),
+    )
+    if cursor:
+        statement = statement.where(tuple_(*_SORT_KEY) > decode_cursor(cursor, _CURSOR_ADAPTER))
+    connection = await session.connection()
+    result = await connection.execute(statement.order_by(*_SORT_KEY).limit(limit + 1))
+    rows, next_cursor = split_page(result.all(), limit, lambda row: (row.search_name, row.id))
+    return Page(
+        items=[LocatedResource.model_validate(row) for row in rows], next_cursor=next_cursor
+    )
