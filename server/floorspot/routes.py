@@ -2,6 +2,8 @@
 
 from floorspot import health
 from floorspot.auth.router import router as auth_router
+from floorspot.availability.router import router as availability_router
+from floorspot.bookings.router import router as bookings_router
 from floorspot.faults.router import router as faults_router
 from floorspot.files.router import router as files_router
 from floorspot.floors.admin_router import router as floors_admin_router
@@ -16,6 +18,8 @@ from floorspot.resources.router import router as resources_router
 ROUTERS = [
     health.router,
     auth_router,
+    availability_router,
+    bookings_router,
     faults_router,
     files_router,
     floors_router,

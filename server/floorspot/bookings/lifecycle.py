@@ -39,8 +39,9 @@ class BookingTimes(Protocol):
     def check_in_deadline(self) -> datetime: ...
 
 
-def get_initial_state(start: datetime, now: datetime) -> BookingState:
-    return BookingState.CHECKED_IN if start <= now else BookingState.BOOKED
+def get_initial_state(start: datetime, now: datetime, *, is_checked_in: bool) -> BookingState:
+    """A booking starts checked in if it has begun, or if it replaces one that `is_checked_in`."""
+    return BookingState.CHECKED_IN if is_checked_in or start <= now else BookingState.BOOKED
 
 
 def get_reminder_time(start: datetime, now: datetime) -> datetime | None:

@@ -1,4 +1,4 @@
-"""SQL conditions on `bookings`, spelt so that PostgreSQL can use the partial indexes."""
+"""SQL conditions. Those on `bookings` are spelt so that PostgreSQL uses the partial indexes."""
 
 from datetime import datetime
 
@@ -6,6 +6,7 @@ from sqlalchemy import BindParameter, ColumnElement, DateTime, cast, func, liter
 from sqlmodel import col
 
 from floorspot.bookings.models import BookingRow
+from floorspot.resources.models import ResourceRow, ResourceStatus
 
 InstantParameter = datetime | BindParameter[datetime]
 
@@ -14,6 +15,13 @@ _CHECKED_IN: ColumnElement[str] = literal_column("'checkedIn'")
 
 IS_HOLDING: ColumnElement[bool] = col(BookingRow.state).in_([_BOOKED, _CHECKED_IN])
 """The stored state holds the resource. This is what the exclusion constraints see."""
+
+ACCEPTS_BOOKINGS: ColumnElement[bool] = (
+    col(ResourceRow.deleted_at).is_(None)
+    & col(ResourceRow.bookable)
+    & (col(ResourceRow.status) == ResourceStatus.ACTIVE)
+)
+"""The resource can be booked whenever it is not busy."""
 
 
 def is_overdue(now: InstantParameter) -> ColumnElement[bool]:

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 from hypothesis import given
 from hypothesis import strategies as st
 
-from floorspot.availability.gaps import find_next_gap, find_next_step, find_previous_step
+from floorspot.bookings.gaps import find_next_gap, find_next_step, find_previous_step
 from floorspot.bookings.intervals import Interval
 
 HALF_HOUR = timedelta(minutes=30)
