@@ -18,8 +18,10 @@ PREVIEW_ORIGIN_PATTERN = (
 )
 
 
-def create_dev_app(database_url: str) -> FastAPI:
-    settings = Settings(database_url=database_url, database_pool_size=5, secret_key=SECRET_KEY)
+def create_dev_app(database_url: str, run_jobs: bool = True) -> FastAPI:
+    settings = Settings(
+        database_url=database_url, database_pool_size=5, secret_key=SECRET_KEY, run_jobs=run_jobs
+    )
     app = create_app(settings, ConsoleMailer(), WebSocketPushGateway(), AdjustableClock())
     app.include_router(router)
     app.add_middleware(

@@ -20,7 +20,8 @@ def loopback_client(dev_app):
 
 
 @pytest.mark.parametrize(
-    ("method", "path"), [("GET", "/dev/mail"), ("PUT", "/dev/clock"), ("POST", "/dev/organisations")]
+    ("method", "path"),
+    [("GET", "/dev/mail"), ("PUT", "/dev/clock"), ("POST", "/dev/organisations")],
 )
 def test_lan_client_is_refused(dev_app, method, path):
     assert TestClient(dev_app, client=LAN_CLIENT).request(method, path).status_code == 403
