@@ -134,3 +134,17 @@ def test_resend_after_the_resource_was_deleted_returns_the_first_result(
     factory.save(printer, deleted_at=clock.now())
 
     assert post_fault(key="report-1").json()["id"] == fault_id
+
+
+def test_reports_racing_a_deletion_leave_no_unresolved_fault(
+    client, post_fault, factory, printer, admin_headers
+):
+    with ThreadPoolExecutor(4) as executor:
+        reports = [executor.submit(post_fault) for _ in range(3)]
+        deletion = executor.submit(
+            client.delete, f"/admin/resources/{printer.id}", headers=admin_headers
+        )
+
+    assert deletion.result().status_code == 204
+    assert {report.result().status_code for report in reports} <= {201, 404}
+    assert factory.list_rows(FaultRow, FaultRow.status == "open") == []
