@@ -14,6 +14,17 @@ MAX_SIDE_PX = 4096
 OUTPUT_CONTENT_TYPE = "image/jpeg"
 DARK_LINE_COLOUR = "#B9A5CA"
 DARK_BACKGROUND_COLOUR = "#2B2133"
+
+# `ImageOps.exif_transpose` also rewrites the other tags, and fails on any malformed one.
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 AXIS_SWAPPING_ORIENTATIONS = (5, 6, 7, 8)
 
 # `decode_image` enforces MAX_PIXEL_COUNT, which is above Pillow's own warning threshold.
@@ -40,14 +51,17 @@ def decode_image(upload: BinaryIO) -> DecodedImage:
             )
         image = _convert_to_resizable_mode(source)
         image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX), Image.Resampling.HAMMING, reducing_gap=1)
-        if image.getexif().get(ExifTags.Base.Orientation) in AXIS_SWAPPING_ORIENTATIONS:
-            width, height = height, width
-        ImageOps.exif_transpose(image, in_place=True)
+        image = _flatten_on_white(image)
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
     except UnidentifiedImageError as error:
         raise UnsupportedImageError("The file is not a PNG, JPEG or WebP image.") from error
     except (OSError, SyntaxError, ValueError) as error:
         raise CorruptImageError(f"The image data cannot be decoded: {error}") from error
-    return DecodedImage(_flatten_on_white(image), width, height)
+    if orientation in TRANSPOSITIONS_BY_ORIENTATION:
+        image = image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])
+    if orientation in AXIS_SWAPPING_ORIENTATIONS:
+        width, height = height, width
+    return DecodedImage(image, width, height)
 
 
 def create_dark_rendition(image: Image.Image) -> Image.Image:

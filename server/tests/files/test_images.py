@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageColor, ImageDraw
+from PIL import ExifTags, Image, ImageColor, ImageDraw, ImageOps
 
 from floorspot.files import images
 from floorspot.files.errors import CorruptImageError, ImageTooLargeError, UnsupportedImageError
@@ -63,15 +63,28 @@ def test_transparent_palette_entry_becomes_white():
     assert_legible(save_image(draw_plan("RGBA", (0, 0, 0, 255), (0, 0, 0, 0)).quantize()))
 
 
-def test_exif_orientation_is_applied():
+@pytest.mark.parametrize("orientation", range(1, 9))
+def test_exif_orientation_is_applied(orientation):
     exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Orientation] = orientation
+    upload = save_image(Image.effect_noise((4, 2), 80).convert("RGB"), exif=exif)
+    expected = ImageOps.exif_transpose(Image.open(upload))
 
-    decoded = images.decode_image(save_image(draw_plan("L", 0, 255), "JPEG", exif=exif))
+    decoded = images.decode_image(upload)
 
-    assert (decoded.source_width_px, decoded.source_height_px) == (20, 40)
-    assert decoded.pixels.convert("L").getpixel((10, 35)) > 240
-    assert decoded.pixels.convert("L").getpixel((10, 5)) < 80
+    assert (decoded.source_width_px, decoded.source_height_px) == expected.size
+    assert decoded.pixels.tobytes() == expected.tobytes()
+
+
+def test_malformed_exif_tag_does_not_prevent_rotation():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Cam"})
+    # Turns the text tag Make (0x010F) into the numeric tag XResolution (0x011A).
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    decoded = images.decode_image(save_image(draw_plan("RGB", 0, 255), "WEBP", exif=malformed_exif))
+
+    assert decoded.pixels.size == (20, 40)
 
 
 def test_metadata_is_removed():
