@@ -15,6 +15,7 @@ from dev.databases import (
     replace_database_name,
 )
 from dev.demo import seed_demo_data
+from dev.demo_bookings import maintain_demo_bookings, top_up_demo_bookings
 from dev.logins import TEST_LOGINS
 from floorspot.database import migrate_database
 
@@ -45,6 +46,7 @@ async def serve(database_url: str, port: int, has_demo_data: bool) -> None:
     app = create_dev_app(database_url)
     if has_demo_data:
         await seed_demo_data(app.state.context)
+        await top_up_demo_bookings(app.state.context, day_count=1)
         print_test_logins()
     # Listens on every interface, so that a phone in the same network can connect.
     config = uvicorn.Config(
@@ -55,7 +57,12 @@ async def serve(database_url: str, port: int, has_demo_data: bool) -> None:
         access_log=False,
         timeout_graceful_shutdown=2,
     )
+    demo_task = (
+        asyncio.create_task(maintain_demo_bookings(app.state.context)) if has_demo_data else None
+    )
     await uvicorn.Server(config).serve()
+    if demo_task:
+        demo_task.cancel()
 
 
 def main() -> None:

@@ -163,7 +163,9 @@ async def _book_day(context: AppContext, office: DemoOffice, day_index: int, now
 
     for member, resource_id, (start, end), _ in schedule:
         remaining = Interval(max(start, floor_to_step(now)), end)
-        if not any(other.start < end and other.end > remaining.start for other in busy[resource_id]):
+        if not any(
+            other.start < end and other.end > remaining.start for other in busy[resource_id]
+        ):
             await _try_booking(context, member, resource_id, remaining, now)
 
 
