@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useRef } from 'react';
+import { requestConfirmation } from '../stores/overlayStore';
+import { useTranslation } from './useTranslation';
+
+/**
+ * Asks before the screen closes while `hasChanges`. Call the returned function after a successful
+ * save, before navigating, to skip the question.
+ */
+export function useDiscardGuard(hasChanges) {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const canLeave =
+      isSaved.current ||
+      (await requestConfirmation({
+        icon: PencilOff,
+        title: t('common.discard.title'),
+        message: t('common.discard.message'),
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (canLeave) navigation.dispatch(data.action);
+  });
+
+  return function markSaved() {
+    isSaved.current = true;
+  };
+}
