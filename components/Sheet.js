@@ -1,0 +1,144 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetContext } from '../context/SheetContext';
+import { useBackButton, useModalLayer } from '../hooks/useOverlay';
+import { useTranslation } from '../hooks/useTranslation';
+import { colors, shadows } from '../styles/colors';
+import { radii, spacing } from '../styles/spacing';
+import { AppText } from './AppText';
+import { Overlay } from './Overlay';
+import { Touchable } from './Touchable';
+
+const HANDLE_HEIGHT = 24;
+const ANIMATION = { duration: 250 };
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, styles.background]} />;
+}
+
+/** The grip. It is a button too, so that closing needs no gesture. */
+function Handle() {
+  const { close } = useBottomSheet();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.handle}>
+      <Touchable aria-label={t('common.close')} onPress={() => close()} style={styles.handleButton}>
+        <View style={styles.grip} />
+      </Touchable>
+    </View>
+  );
+}
+
+function OpenSheet({
+  title,
+  hasBackdrop,
+  heightRatio,
+  isFixedHeight,
+  isContentDraggable = true,
+  onClose,
+  onHeightChange,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const maxHeight = (useWindowDimensions().height - insets.top) * heightRatio;
+  const sheetRef = useRef(null);
+  const [contentHeight, setContentHeight] = useState(0);
+
+  useBackButton(true, () => sheetRef.current.close());
+  useModalLayer('sheets', hasBackdrop);
+
+  const height = isFixedHeight ? maxHeight : Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
+  useEffect(() => {
+    onHeightChange?.(height);
+    return () => onHeightChange?.(0);
+  }, [height, onHeightChange]);
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      enableContentPanningGesture={isContentDraggable}
+      enableDynamicSizing={!isFixedHeight}
+      snapPoints={isFixedHeight ? [maxHeight] : undefined}
+      maxDynamicContentSize={maxHeight}
+      topInset={insets.top}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION}
+      backdropComponent={hasBackdrop ? Backdrop : undefined}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(width, newHeight) => setContentHeight(newHeight)}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.inset }]}
+        >
+          {title && (
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          )}
+          <SheetContext value>{children}</SheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+/**
+ * A bottom sheet above the tabs that fits its scrolling content, up to `heightRatio` of the screen.
+ * It hides while its screen is not focused. `children` mount on opening; keep the state of a text
+ * input in a component among them, because they render one frame after the caller.
+ */
+export function Sheet({ isOpen, hasBackdrop = true, heightRatio = 0.9, ...props }) {
+  const isFocused = useIsFocused();
+  if (!isOpen || !isFocused) return null;
+  return (
+    <Overlay layer="sheets">
+      <OpenSheet hasBackdrop={hasBackdrop} heightRatio={heightRatio} {...props} />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    boxShadow: shadows.raised,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
+  handleButton: { width: 96, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 10 },
+  grip: { width: 40, height: 5, borderRadius: radii.full, backgroundColor: colors.outOfService },
+  content: { gap: spacing.card, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
+});

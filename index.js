@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { API_URL } from './config';
+import { dateTimePicker } from './services/dateTimePicker';
+import { createDevice } from './services/device';
+import { files } from './services/files';
+import { haptics } from './services/haptics';
+import { imagePicker } from './services/imagePicker';
+import { createNetwork } from './services/network';
+import { photoStorage } from './services/photoStorage';
+import { tokenStorage } from './services/tokenStorage';
+
+const services = {
+  dateTimePicker,
+  device: createDevice(),
+  files,
+  haptics,
+  imagePicker,
+  network: createNetwork(API_URL),
+  photoStorage,
+  tokenStorage,
+};
+
+registerRootComponent(() => <App services={services} />);

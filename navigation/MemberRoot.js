@@ -1,0 +1,43 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { OverlayHost } from '../components/OverlayHost';
+import { useAccountQuery } from '../hooks/useAccount';
+import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useOwnQueryClient, usePersistOptions } from '../hooks/useQueryClients';
+import { linking } from './linking';
+import { MemberNavigator } from './MemberNavigator';
+import { navigationTheme } from './theme';
+
+/** Work that runs as long as a member is signed in, whichever screen is open. */
+function BackgroundTasks() {
+  useAccountQuery();
+  useConnectionMonitor();
+  useLiveUpdates();
+  return null;
+}
+
+function MemberNavigation() {
+  if (useIsRestoring()) return null;
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking}>
+      <OverlayHost>
+        <MemberNavigator />
+      </OverlayHost>
+      <BackgroundTasks />
+    </NavigationContainer>
+  );
+}
+
+/** The app of one membership, with a cache of its own. */
+export function MemberRoot({ membershipId }) {
+  return (
+    <PersistQueryClientProvider
+      client={useOwnQueryClient()}
+      persistOptions={usePersistOptions(membershipId)}
+    >
+      <MemberNavigation />
+    </PersistQueryClientProvider>
+  );
+}
