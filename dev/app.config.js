@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Floorspot',
+  slug: 'floorspot-preview',
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+};

@@ -1,0 +1,30 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../App';
+import { API_URL } from '../config';
+import { dateTimePicker } from './dateTimePicker.fake';
+import { device } from './device.fake';
+import { files } from './files.fake';
+import { haptics } from './haptics.fake';
+import { fakeImagePicker } from './imagePicker.fake';
+import { createNetwork } from './network.fake';
+import { fakePhotoStorage } from './photoStorage.fake';
+import { tokenStorage } from './tokenStorage.fake';
+
+// End-to-end tests share one export of the preview and point it at a server of their own.
+const apiUrl = localStorage.getItem('floorspot.dev.apiUrl') ?? API_URL;
+
+const services = {
+  dateTimePicker,
+  device,
+  files,
+  haptics,
+  imagePicker: fakeImagePicker,
+  network: createNetwork(apiUrl),
+  photoStorage: fakePhotoStorage,
+  tokenStorage,
+};
+
+// For the browser's console and for end-to-end tests, as in `floorspot.device.openedUrls`.
+window.floorspot = services;
+
+registerRootComponent(() => <App services={services} />);
