@@ -49,13 +49,17 @@ def decode_image(upload: BinaryIO) -> DecodedImage:
             raise ImageTooLargeError(
                 f"The image has {width} x {height} pixels; the limit is {MAX_PIXEL_COUNT}."
             )
+        if max(width, height) > min(width, height) * MAX_SIDE_PX:
+            raise CorruptImageError(
+                f"An image of {width} x {height} pixels is too narrow to scale."
+            )
         image = _convert_to_resizable_mode(source)
         image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX), Image.Resampling.HAMMING, reducing_gap=1)
         image = _flatten_on_white(image)
         orientation = source.getexif().get(ExifTags.Base.Orientation)
     except UnidentifiedImageError as error:
         raise UnsupportedImageError("The file is not a PNG, JPEG or WebP image.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise CorruptImageError(f"The image data cannot be decoded: {error}") from error
     if orientation in TRANSPOSITIONS_BY_ORIENTATION:
         image = image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])

@@ -125,6 +125,11 @@ def test_image_above_the_pixel_limit_is_refused_from_its_header():
         images.decode_image(BytesIO(header))
 
 
+def test_image_that_would_scale_to_zero_height_is_refused():
+    with pytest.raises(CorruptImageError):
+        images.decode_image(save_image(Image.new("L", (60_000, 1))))
+
+
 @pytest.mark.parametrize("content", [b"", b"%PDF-1.7\n", b"<svg/>", b"GIF89a"])
 def test_other_formats_are_refused(content):
     with pytest.raises(UnsupportedImageError):
