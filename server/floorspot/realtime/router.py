@@ -74,24 +74,24 @@ async def _authenticate(context: AppContext, auth_session_id: UUID, org_id: UUID
 async def _forward_messages(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:
     """Forward until the hub ends the subscription, or raise `WebSocketDisconnect`."""
 
-    async def send_messages() -> CloseCode:
+    async def send_messages() -> None:
         while True:
             await websocket.send_text(await subscriber.messages.get())
 
-    async def discard_client_messages() -> CloseCode:
+    async def discard_client_messages() -> None:
         while True:
             await _receive_text(websocket)
 
-    tasks = [asyncio.create_task(send_messages()), asyncio.create_task(discard_client_messages())]
     try:
-        done, _ = await asyncio.wait(
-            [*tasks, subscriber.close_code], return_when=asyncio.FIRST_COMPLETED
-        )
-        return done.pop().result()
-    finally:
-        for task in tasks:
-            task.cancel()
-        await asyncio.gather(*tasks, return_exceptions=True)
+        async with asyncio.TaskGroup() as tasks:
+            sender = tasks.create_task(send_messages())
+            receiver = tasks.create_task(discard_client_messages())
+            close_code = await subscriber.close_code
+            sender.cancel()
+            receiver.cancel()
+    except* WebSocketDisconnect as disconnects:
+        raise WebSocketDisconnect from disconnects
+    return close_code
 
 
 async def _receive_text(websocket: WebSocket) -> str:
