@@ -10,6 +10,10 @@ export function createBox(centre, width, height = width) {
   };
 }
 
+export function expandBox({ left, top, right, bottom }, margin) {
+  return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
+}
+
 export function getBoxCentre(box) {
   return { x: (box.left + box.right) / 2, y: (box.top + box.bottom) / 2 };
 }

@@ -4,6 +4,7 @@ const FULL_TURN = 2 * Math.PI;
 const TILTED_BEARING = -Math.PI / 6;
 const TILTED_PITCH = (48 / 360) * FULL_TURN;
 const FIT_MARGIN = 10;
+const FRAME_PADDING = 16;
 const MIN_FIT_SIZE = 80;
 const MIN_ZOOM = 0.8;
 const MAX_SCALE = 100;
@@ -13,10 +14,13 @@ export function getOrientation(is3d, quarterTurnCount = 0) {
   return { bearing: TILTED_BEARING + (quarterTurnCount * FULL_TURN) / 4, pitch: TILTED_PITCH };
 }
 
-/** The centre of the part of `viewport` that its `bottomInset` leaves uncovered. */
+/** The centre of the part of `viewport` that its insets leave uncovered. */
 export function getVisibleCentre(viewport) {
   'worklet';
-  return { x: viewport.width / 2, y: (viewport.height - viewport.bottomInset) / 2 };
+  return {
+    x: viewport.width / 2,
+    y: (viewport.topInset + viewport.height - viewport.bottomInset) / 2,
+  };
 }
 
 export function getFloorPoint(camera, viewport, screenPoint) {
@@ -54,7 +58,7 @@ function getFitScale({ bearing, pitch }, viewport, floor) {
   const sine = Math.abs(Math.sin(bearing));
   const projectedWidth = floor.widthM * cosine + floor.heightM * sine;
   const projectedHeight = (floor.widthM * sine + floor.heightM * cosine) * Math.cos(pitch);
-  const visibleHeight = viewport.height - viewport.bottomInset;
+  const visibleHeight = viewport.height - viewport.topInset - viewport.bottomInset;
   return Math.min(
     Math.max(viewport.width - 2 * FIT_MARGIN, MIN_FIT_SIZE) / projectedWidth,
     Math.max(visibleHeight - 2 * FIT_MARGIN, MIN_FIT_SIZE) / projectedHeight,
@@ -112,5 +116,23 @@ export function interpolateCamera(from, to, progress) {
     scale: 1 / interpolate(1 / from.scale, 1 / to.scale),
     bearing: interpolate(from.bearing + turnCount * FULL_TURN, to.bearing),
     pitch: interpolate(from.pitch, to.pitch),
+  };
+}
+
+export function isSameCamera(first, second) {
+  return Object.keys(first).every((key) => Math.abs(first[key] - second[key]) < 1e-6);
+}
+
+/** A flat camera that shows `point` and as little as possible beyond the floor's edges. */
+export function frameCamera(point, scale, viewport, floor) {
+  const clampAxis = (position, viewportSize, floorSize) => {
+    const margin = Math.min((viewportSize / 2 - FRAME_PADDING) / scale, floorSize / 2);
+    return Math.min(Math.max(position, margin), floorSize - margin);
+  };
+  return {
+    x: clampAxis(point.x, viewport.width, floor.widthM),
+    y: clampAxis(point.y, viewport.height, floor.heightM),
+    scale,
+    ...getOrientation(false),
   };
 }

@@ -1,12 +1,10 @@
-const MAX_LABEL_WIDTH = 168;
-
 /** Sizes in points. `padding` is horizontal. */
 export const LABEL_METRICS = {
-  highlight: { fontSize: 12, height: 22, padding: 8, letterSpacing: 0 },
-  name: { fontSize: 11, height: 17, padding: 4, letterSpacing: 0 },
-  desk: { fontSize: 10, height: 14, padding: 2, letterSpacing: 0 },
-  zone: { fontSize: 10, height: 13, padding: 2, letterSpacing: 0.8 },
-  count: { fontSize: 11, height: 20, padding: 6, letterSpacing: 0 },
+  highlight: { fontSize: 12, height: 22, padding: 8, letterSpacing: 0, maxWidth: 280 },
+  name: { fontSize: 11, height: 17, padding: 4, letterSpacing: 0, maxWidth: 130 },
+  desk: { fontSize: 10, height: 14, padding: 2, letterSpacing: 0, maxWidth: 90 },
+  zone: { fontSize: 10, height: 13, padding: 2, letterSpacing: 0.8, maxWidth: 180 },
+  count: { fontSize: 11, height: 20, padding: 6, letterSpacing: 0, maxWidth: 90 },
 };
 
 /** Upper bounds of Montserrat SemiBold's advance widths, in em. */
@@ -28,10 +26,10 @@ function getCharacterWidth(character) {
  * in a box of this size and is ellipsised when it is longer.
  */
 export function measureLabel(text, kind) {
-  const { fontSize, height, padding, letterSpacing } = LABEL_METRICS[kind];
+  const { fontSize, height, padding, letterSpacing, maxWidth } = LABEL_METRICS[kind];
   let width = 2 * padding;
   for (const character of text) width += getCharacterWidth(character) * fontSize + letterSpacing;
-  return { width: Math.min(Math.ceil(width), MAX_LABEL_WIDTH), height };
+  return { width: Math.min(Math.ceil(width), maxWidth), height };
 }
 
 /** Drops the leading word of a numbered desk's name: "Desk 4.12" becomes "4.12". */

@@ -38,7 +38,8 @@ function createRequest(placedPin, radius, text, kind) {
     const beside = [offsetX, -offsetX].map((deltaX) => ({ x: x + deltaX, y }));
     return [...vertical, ...(kind === 'highlight' ? [...shifted, ...beside] : [])];
   };
-  return { key: pin.resource.id, text, kind, getPositions, isRequired: kind === 'highlight' };
+  const isRequired = kind === 'highlight';
+  return { key: pin.resource.id, text, kind, isOwn: pin.isOwn, isRequired, getPositions };
 }
 
 /** Returns label requests for `placedPins`, grouped by importance. */

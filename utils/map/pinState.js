@@ -1,6 +1,8 @@
+import { hasOverlap, parseRange } from '../time';
+
 /**
  * @typedef {object} Pin
- * @property {import('../../api/schema').components['schemas']['Resource']} resource
+ * @property {import('../../api/client').Schemas['Resource']} resource
  * @property {'free' | 'booked' | 'outOfService' | 'neutral'} state
  * @property {{membershipId: string, displayName: string} | null} colleague
  * @property {boolean} isOwn
@@ -9,8 +11,14 @@
 
 export const MAP_FILTERS = ['desk', 'room', 'equipment', 'people', 'faults'];
 
-function isInRange(interval, range) {
-  return interval.start < range.end && interval.end > range.start;
+/** Merges the availability responses of consecutive `days`, with times in epoch milliseconds. */
+export function parseAvailability(days) {
+  const parseInterval = (interval) => ({ ...interval, ...parseRange(interval) });
+  return {
+    busy: days.flatMap((day) => day.busy.map(parseInterval)),
+    colleagues: days.flatMap((day) => day.colleagues.map(parseInterval)),
+    faults: days[0].faults,
+  };
 }
 
 function collectResourceIds(items) {
@@ -30,7 +38,7 @@ function getPinState(resource, busyIds) {
  * @returns {Pin[]}
  */
 export function createPins({ resources, availability, ownBookings = [], range }) {
-  const selectInRange = (intervals) => intervals.filter((interval) => isInRange(interval, range));
+  const selectInRange = (intervals) => intervals.filter((interval) => hasOverlap(interval, range));
   const busyIds = availability && collectResourceIds(selectInRange(availability.busy));
   const ownIds = collectResourceIds(selectInRange(ownBookings));
   const faultyIds = collectResourceIds(availability?.faults ?? []);

@@ -8,7 +8,8 @@
  * @property {number} bearing Clockwise rotation of the floor, in radians.
  * @property {number} pitch Tilt in radians; 0 looks straight down.
  *
- * @typedef {{width: number, height: number, bottomInset: number}} Viewport
+ * @typedef {{width: number, height: number, topInset: number, bottomInset: number}} Viewport
+ *   The insets are the heights that controls and sheets cover.
  */
 
 /**

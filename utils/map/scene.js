@@ -1,5 +1,5 @@
 import { getBounds } from '../polygon';
-import { isPointInBox } from './box';
+import { expandBox, isPointInBox } from './box';
 import { placeLabels } from './labelPlacement';
 import { getLevelOfDetail, measureDeskSpacing } from './levelOfDetail';
 import { createPinLabelRequests, getPinObstacles } from './pinLabels';
@@ -22,15 +22,14 @@ export function analyseLayout(floor, zones, resources) {
   };
 }
 
-function expandViewport({ width, height }, margin) {
-  return { left: -margin, top: -margin, right: width + margin, bottom: height + margin };
+function getVisibleArea({ width, height, topInset, bottomInset }) {
+  return { left: 0, top: topInset, right: width, bottom: height - bottomInset };
 }
 
 function createLabels(context, placedPins, placedZones) {
   const { floor, pins, camera, projection, viewport, level, selectedResourceId, texts } = context;
-  const visibleSize = { width: viewport.width, height: viewport.height - viewport.bottomInset };
-  const area = expandViewport(visibleSize, -LABEL_MARGIN);
-  const pinArea = expandViewport(visibleSize, PIN_MARGIN);
+  const area = expandBox(getVisibleArea(viewport), -LABEL_MARGIN);
+  const pinArea = expandBox(area, PIN_MARGIN);
   const nearPins = placedPins.filter(
     (placedPin) =>
       (!level.hasFreeCounts || placedPin.isSelectable || placedPin.pin.hasFault) &&
@@ -52,7 +51,10 @@ function createLabels(context, placedPins, placedZones) {
     ...createZoneNameRequests(placedZones, area, camera.pitch > 0),
     ...pinRequests.desks,
   ];
-  const obstacles = [...context.coveredBoxes, ...getPinObstacles(nearPins, level, selectedResourceId)];
+  const obstacles = [
+    ...context.coveredBoxes,
+    ...getPinObstacles(nearPins, level, selectedResourceId),
+  ];
   return placeLabels(requests, obstacles, area);
 }
 
@@ -73,7 +75,8 @@ export function buildScene({ layout, overscan = 0, coveredBoxes = [], ...options
   const { camera, viewport, selectedResourceId } = options;
   const projection = createProjection(camera, viewport);
   const level = getLevelOfDetail(camera, layout.deskSpacingM);
-  const drawnArea = expandViewport(viewport, overscan + PIN_MARGIN);
+  const viewportBox = { left: 0, top: 0, right: viewport.width, bottom: viewport.height };
+  const drawnArea = expandBox(viewportBox, overscan + PIN_MARGIN);
   const context = { ...layout, ...options, coveredBoxes, projection, level, drawnArea };
 
   const placedPins = layOutPins(context);
@@ -82,6 +85,7 @@ export function buildScene({ layout, overscan = 0, coveredBoxes = [], ...options
     projection,
     level,
     placedPins,
+    avatars: placedPins.filter(({ appearance }) => appearance === 'avatar'),
     zonePaths: createZonePaths(placedZones),
     wallLayers: createWallLayers({ ...context, placedZones }),
     pinPaths: createPinPaths(placedPins, level, selectedResourceId),

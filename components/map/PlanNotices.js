@@ -1,0 +1,33 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/useTranslation';
+import { colors } from '../../styles/colors';
+import { radii, spacing } from '../../styles/spacing';
+import { Notice } from '../Notice';
+
+/** Shows `children` over the plan's upper edge, or else a problem with the plan's `image`. */
+export function PlanNotices({ image, topInset = 0, children }) {
+  const { t } = useTranslation();
+  if (!children && !image.problem) return null;
+  return (
+    <View style={[styles.container, { top: topInset + spacing.xs }]}>
+      {children ?? (
+        <Notice
+          icon={ImageOff}
+          message={image.problem === 'slow' ? t('map.plan.slow') : t('map.plan.failed')}
+          action={{ label: t('common.retry'), onPress: image.retry }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.card,
+    right: spacing.card,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
+});

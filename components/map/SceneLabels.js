@@ -1,0 +1,81 @@
+import { StyleSheet, Text } from 'react-native';
+import { applyAlpha, colors } from '../../styles/colors';
+import { fonts } from '../../styles/typography';
+import { getInitials } from '../../utils/initials';
+import { createBox } from '../../utils/map/box';
+import { LABEL_METRICS } from '../../utils/map/labelText';
+import { planColors } from './planColors';
+
+/** Map text has a fixed size because it is placed by its box. The list view scales instead. */
+function BoxedText({ box, style, ...props }) {
+  const height = box.bottom - box.top;
+  const frame = { left: box.left, top: box.top, width: box.right - box.left, height };
+  return (
+    <Text
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[styles.text, frame, { lineHeight: height, borderRadius: height / 2 }, style]}
+      {...props}
+    />
+  );
+}
+
+function Label({ label: { text, kind, box, isEmpty, isOwn }, isPlanLight }) {
+  const { fontSize, letterSpacing } = LABEL_METRICS[kind];
+  const kindStyles = {
+    highlight: isOwn ? styles.own : styles.highlight,
+    name: styles.backed,
+    count: isEmpty ? styles.emptyCount : styles.count,
+    desk: [styles.secondary, isPlanLight ? styles.backed : styles.desk],
+    zone: [styles.secondary, isPlanLight && styles.backed],
+  };
+  return (
+    <BoxedText
+      testID="plan-label"
+      box={box}
+      style={[{ fontSize, letterSpacing }, kindStyles[kind]]}
+    >
+      {text}
+    </BoxedText>
+  );
+}
+
+/** Draws colleagues' initials and all labels as native text, which covers every script. */
+export function SceneLabels({ scene: { avatars, labels }, isPlanLight }) {
+  return (
+    <>
+      {avatars.map((avatar) => (
+        <BoxedText
+          key={avatar.pin.resource.id}
+          box={createBox(avatar, 2 * avatar.radius + 2)}
+          ellipsizeMode="clip"
+          style={styles.initials}
+        >
+          {getInitials(avatar.pin.colleague.displayName)}
+        </BoxedText>
+      ))}
+      {labels.map((label) => (
+        <Label key={label.key} label={label} isPlanLight={isPlanLight} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    position: 'absolute',
+    overflow: 'hidden',
+    color: colors.text,
+    fontFamily: fonts.semiBold,
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
+  initials: { fontFamily: fonts.bold, fontSize: 9 },
+  highlight: { color: colors.mapBackground, backgroundColor: colors.text },
+  own: { backgroundColor: colors.primary },
+  backed: { color: colors.text, backgroundColor: planColors.labelBackground },
+  secondary: { color: colors.textSecondary },
+  desk: { backgroundColor: applyAlpha(planColors.floor, 0.85) },
+  count: { color: colors.mapBackground, backgroundColor: colors.free },
+  emptyCount: { color: colors.booked, backgroundColor: colors.mapBackground },
+});
