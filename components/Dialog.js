@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -26,14 +26,13 @@ export function Dialog({ icon: Icon, title, message, isDestructive, onClose, chi
 
   return (
     <Overlay layer="dialogs">
+      <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <Modal
         isVisible
         coverScreen={false}
         animationIn={isMotionReduced ? 'fadeIn' : 'zoomIn'}
         animationInTiming={180}
-        backdropColor={colors.backdrop}
-        backdropOpacity={1}
-        onBackdropPress={onClose}
+        hasBackdrop={false}
         style={styles.modal}
       >
         <View role="alertdialog" aria-label={title} style={[surfaces.card, styles.dialog]}>
@@ -61,6 +60,7 @@ export function Dialog({ icon: Icon, title, message, isDestructive, onClose, chi
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   modal: { margin: spacing.screen, alignItems: 'center' },
   dialog: {
     width: '100%',

@@ -65,7 +65,7 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.card, right: spacing.card },
+  container: { position: 'absolute', zIndex: 3, left: spacing.card, right: spacing.card },
   inert: { pointerEvents: 'none' },
   toast: {
     minHeight: 54,

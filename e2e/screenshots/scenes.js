@@ -34,10 +34,11 @@ export const test = baseTest.extend({
   },
 
   /** `capture(page, name)` writes `screenshots/<project>/<name>.png`. */
-  capture: async ({}, use, { project }) => {
+  capture: async ({ locale, viewport }, use) => {
+    const directory = path.join(OUTPUT_DIRECTORY, `${locale.slice(0, 2)}-${viewport.width}`);
     await use(async (page, name) => {
       await page.waitForTimeout(ANIMATION_DURATION);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, `${name}.png`) });
+      await page.screenshot({ path: path.join(directory, `${name}.png`) });
     });
   },
 });
