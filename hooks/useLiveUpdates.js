@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { createEventHandler } from '../api/liveUpdates';
 import { connectSocket } from '../api/socket';
 import { useServices } from '../context/ServicesContext';
@@ -7,6 +7,7 @@ import { useSessionStore } from '../stores/sessionStore';
 import { useMembership } from './useAccount';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
+import { useShowNotification } from './usePushDelivery';
 
 /** Keeps the cached queries current through the WebSocket while the app is open and online. */
 export function useLiveUpdates() {
@@ -16,14 +17,19 @@ export function useLiveUpdates() {
   const { orgId } = useMembership();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
+  const showNotification = useEffectEvent(useShowNotification());
 
   useEffect(() => {
     if (!isOnline || !isAppActive) return undefined;
+    const updateCache = createEventHandler(queryClient);
     return connectSocket({
       network,
       token,
       orgId,
-      onEvent: createEventHandler(queryClient),
+      onEvent(event) {
+ updateCache(event);
+ if (event.type === 'notification') showNotification(event.notification);
+ },
       // Events were missed while the socket was closed.
       onReady: () => queryClient.invalidateQueries(),
       // The answer tells a revoked session, a changed membership and a lost network apart.

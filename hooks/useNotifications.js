@@ -1,3 +1,4 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './useApi';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -12,4 +13,14 @@ export function useNotifications() {
 
 export function useUnreadCount() {
   return useNotifications().data?.unreadCount ?? 0;
+}
+
+/** Marks the notifications `ids` as read, or all of them when `ids` is undefined. */
+export function useMarkNotificationsRead() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (ids) => api.post('/notifications/read', { body: { ids } }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
+  });
 }
