@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -6,15 +7,18 @@ import { radii, spacing } from '../styles/spacing';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** A tinted message with an optional `action`, `{label, onPress}`. `danger` is announced. */
-export function Notice({ message, icon: Icon = TriangleAlert, tone = 'warning', action }) {
+/**
+ * A tinted message with an optional `action`, `{label, onPress}`. With `onPress` instead, it opens
+ * details and shows a chevron. The tone `danger` is announced.
+ */
+export function Notice({ message, icon: Icon = TriangleAlert, tone = 'warning', action, onPress }) {
   const { color, fill, border } = tones[tone];
   useAnnouncement(tone === 'danger' && message);
-  const Container = action ? Touchable : View;
+  const Container = action || onPress ? Touchable : View;
 
   return (
     <Container
-      onPress={action?.onPress}
+      onPress={action?.onPress ?? onPress}
       style={[styles.notice, { backgroundColor: fill, borderColor: border }]}
     >
       <Icon size={17} color={color} />
@@ -27,6 +31,7 @@ export function Notice({ message, icon: Icon = TriangleAlert, tone = 'warning', 
           </AppText>
         )}
       </AppText>
+      {onPress && <ChevronRight size={16} color={color} />}
     </Container>
   );
 }

@@ -19,14 +19,21 @@ function NextPageState({ query }) {
  * A virtualised list of a query's `items`, with pull to refresh, paging, and the loading, error and
  * `emptyState` views below `header`. Takes `FlatList`'s props.
  */
-export function QueryList({ query, items = query.data?.items, header, emptyState, ...props }) {
+export function QueryList({
+  query,
+  items = query.data?.items,
+  header,
+  emptyState,
+  onRefresh = query.refetch,
+  ...props
+}) {
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
   }
 
   return (
     <FlatList
-      {...useScrollProps(query.refetch)}
+      {...useScrollProps(onRefresh)}
       data={items}
       keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}

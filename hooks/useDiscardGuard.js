@@ -4,6 +4,18 @@ import { useRef } from 'react';
 import { requestConfirmation } from '../stores/overlayStore';
 import { useTranslation } from './useTranslation';
 
+/** Asks whether to drop unsaved input, and resolves with true if so. */
+export function confirmDiscard(t) {
+  return requestConfirmation({
+    icon: PencilOff,
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
 /**
  * Asks before the screen closes while `hasChanges`. Call the returned function after a successful
  * save, before navigating, to skip the question.
@@ -14,16 +26,7 @@ export function useDiscardGuard(hasChanges) {
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isSaved.current ||
-      (await requestConfirmation({
-        icon: PencilOff,
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      }));
+    const canLeave = isSaved.current || (await confirmDiscard(t));
     if (canLeave) navigation.dispatch(data.action);
   });
 

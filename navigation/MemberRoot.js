@@ -6,6 +6,7 @@ import { useAccountQuery } from '../hooks/useAccount';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useOwnQueryClient, usePersistOptions } from '../hooks/useQueryClients';
+import { useReportSender } from '../hooks/useReportSender';
 import { linking } from './linking';
 import { MemberNavigator } from './MemberNavigator';
 import { navigationTheme } from './theme';
@@ -15,6 +16,7 @@ function BackgroundTasks() {
   useAccountQuery();
   useConnectionMonitor();
   useLiveUpdates();
+  useReportSender();
   return null;
 }
 

@@ -46,7 +46,16 @@ function createServices({ server, token }) {
     },
     files: { downloadFile: jest.fn(async () => 'file:///image'), clearDownloads: jest.fn() },
     haptics: { signalSuccess: jest.fn(), signalError: jest.fn(), signalSelection: jest.fn() },
+    imagePicker: {
+      pickImage: jest.fn(async () => null),
+      openImage: jest.fn(async () => new Blob()),
+    },
     network: server.network,
+    photoStorage: {
+      savePhoto: jest.fn(),
+      getPhotoUri: jest.fn(async (name) => `file:///${name}`),
+      deletePhoto: jest.fn(),
+    },
     tokenStorage: { loadToken: async () => token, saveToken: jest.fn(), clearToken: jest.fn() },
   };
 }
