@@ -1,15 +1,27 @@
+import Users from 'lucide-react-native/icons/users';
 import { FaultDetailScreen } from '../screens/FaultDetailScreen';
 import { FaultPhotoScreen } from '../screens/FaultPhotoScreen';
 import { FaultsScreen } from '../screens/FaultsScreen';
+import { HomeZoneScreen } from '../screens/HomeZoneScreen';
+import { MoreScreen } from '../screens/MoreScreen';
 import { MyReportsScreen } from '../screens/MyReportsScreen';
+import { PeopleScreen } from '../screens/PeopleScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { ReportFaultScreen } from '../screens/ReportFaultScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { FACILITY_ROLES } from '../utils/roles';
 
 /** The tabs, in order: `{name, component, path, icon?}`. Without an icon a tab shows initials. */
-export const TAB_ROUTES = [];
+export const TAB_ROUTES = [
+  { name: 'People', component: PeopleScreen, path: 'people', icon: Users },
+  { name: 'More', component: MoreScreen, path: 'more' },
+];
 
 /** The screens that open above the tabs: `{name, component, path?, roles?}`. */
 export const STACK_ROUTES = [
+  { name: 'Profile', component: ProfileScreen, path: 'profile' },
+  { name: 'Settings', component: SettingsScreen, path: 'settings' },
+  { name: 'HomeZone', component: HomeZoneScreen, path: 'settings/home-zone' },
   { name: 'ReportFault', component: ReportFaultScreen, path: 'report/:resourceId' },
   { name: 'MyReports', component: MyReportsScreen, path: 'reports' },
   { name: 'Faults', component: FaultsScreen, path: 'faults', roles: FACILITY_ROLES },
