@@ -1,8 +1,10 @@
+import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 import { FaultDetailScreen } from '../screens/FaultDetailScreen';
 import { FaultPhotoScreen } from '../screens/FaultPhotoScreen';
 import { FaultsScreen } from '../screens/FaultsScreen';
 import { HomeZoneScreen } from '../screens/HomeZoneScreen';
+import { MapScreen } from '../screens/MapScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { MyReportsScreen } from '../screens/MyReportsScreen';
 import { PeopleScreen } from '../screens/PeopleScreen';
@@ -13,6 +15,7 @@ import { FACILITY_ROLES } from '../utils/roles';
 
 /** The tabs, in order: `{name, component, path, icon?}`. Without an icon a tab shows initials. */
 export const TAB_ROUTES = [
+  { name: 'Map', component: MapScreen, path: '', icon: MapIcon },
   { name: 'People', component: PeopleScreen, path: 'people', icon: Users },
   { name: 'More', component: MoreScreen, path: 'more' },
 ];
