@@ -8,6 +8,7 @@ import { haptics } from './services/haptics';
 import { imagePicker } from './services/imagePicker';
 import { createNetwork } from './services/network';
 import { photoStorage } from './services/photoStorage';
+import { createPushGateway } from './services/pushGateway';
 import { tokenStorage } from './services/tokenStorage';
 
 const services = {
@@ -18,6 +19,7 @@ const services = {
   imagePicker,
   network: createNetwork(API_URL),
   photoStorage,
+  pushGateway: createPushGateway(),
   tokenStorage,
 };
 

@@ -8,10 +8,12 @@ import { haptics } from './haptics.fake';
 import { fakeImagePicker } from './imagePicker.fake';
 import { createNetwork } from './network.fake';
 import { fakePhotoStorage } from './photoStorage.fake';
+import { createFakePushGateway } from './push.fake';
 import { tokenStorage } from './tokenStorage.fake';
 
 // End-to-end tests share one export of the preview and point it at a server of their own.
 const apiUrl = localStorage.getItem('floorspot.dev.apiUrl') ?? API_URL;
+const pushOptions = JSON.parse(localStorage.getItem('floorspot.dev.pushOptions'));
 
 const services = {
   dateTimePicker,
@@ -21,6 +23,7 @@ const services = {
   imagePicker: fakeImagePicker,
   network: createNetwork(apiUrl),
   photoStorage: fakePhotoStorage,
+  pushGateway: createFakePushGateway({ log: console.info, ...pushOptions }),
   tokenStorage,
 };
 

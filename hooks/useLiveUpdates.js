@@ -27,9 +27,9 @@ export function useLiveUpdates() {
       token,
       orgId,
       onEvent(event) {
- updateCache(event);
- if (event.type === 'notification') showNotification(event.notification);
- },
+        updateCache(event);
+        if (event.type === 'notification') showNotification(event.notification);
+      },
       // Events were missed while the socket was closed.
       onReady: () => queryClient.invalidateQueries(),
       // The answer tells a revoked session, a changed membership and a lost network apart.

@@ -25,7 +25,10 @@ async function findInOrganisations(orgIds, fetchItem) {
 function fetchSubject(api, { faultId, resourceId }, headers) {
   return faultId
     ? api.get('/faults/{fault_id}', { params: { path: { fault_id: faultId } }, headers })
-    : api.get('/resources/{resource_id}', { params: { path: { resource_id: resourceId } }, headers });
+    : api.get('/resources/{resource_id}', {
+        params: { path: { resource_id: resourceId } },
+        headers,
+      });
 }
 
 /** Opens what a tapped notification is about: the booked resource's sheet, or the fault. */

@@ -37,12 +37,17 @@ export function useStartSession() {
 
 /** Returns a function that removes the session and its data from this phone. */
 export function useEndSession() {
-  const { tokenStorage, files } = useServices();
+  const { tokenStorage, files, pushGateway } = useServices();
   return useCallback(async () => {
     useSessionStore.getState().clearSession();
     useMapStore.getState().resetMap();
-    await Promise.all([tokenStorage.clearToken(), clearOfflineCache(), files.clearDownloads()]);
-  }, [tokenStorage, files]);
+    await Promise.all([
+      tokenStorage.clearToken(),
+      clearOfflineCache(),
+      files.clearDownloads(),
+      pushGateway.clear(),
+    ]);
+  }, [tokenStorage, files, pushGateway]);
 }
 
 /** Returns a function that opens the app in the organisation `orgId`. */

@@ -99,7 +99,9 @@ export function createPushGateway() {
       await Promise.all([
         ...cancelledEntries.map(([id]) => Notifications.cancelScheduledNotificationAsync(id)),
         // A notification replaces the waiting one with the same identifier.
-        ...waitingMessages.map((message) => postNotification(message, { type, date: message.showAt })),
+        ...waitingMessages.map((message) =>
+          postNotification(message, { type, date: message.showAt }),
+        ),
       ]);
     },
 

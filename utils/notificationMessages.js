@@ -48,9 +48,16 @@ function listBookingMessages(booking, textOptions) {
     showAt: parseInstant(showAt),
   });
 
-  const deadline = createMessage(`deadline-${booking.id}`, 'checkInMissed', booking.checkInWindowEnd);
+  const deadline = createMessage(
+    `deadline-${booking.id}`,
+    'checkInMissed',
+    booking.checkInWindowEnd,
+  );
   if (!booking.reminderAt) return [deadline];
-  return [createMessage(getReminderId(booking.id), 'bookingReminder', booking.reminderAt), deadline];
+  return [
+    createMessage(getReminderId(booking.id), 'bookingReminder', booking.reminderAt),
+    deadline,
+  ];
 }
 
 /**
