@@ -5,6 +5,12 @@ import { OverlayHost } from '../components/OverlayHost';
 import { useAccountQuery } from '../hooks/useAccount';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
+import {
+  useMissedNotifications,
+  usePushRegistration,
+  useScheduledNotifications,
+} from '../hooks/usePushDelivery';
 import { useOwnQueryClient, usePersistOptions } from '../hooks/useQueryClients';
 import { useReportSender } from '../hooks/useReportSender';
 import { linking } from './linking';
@@ -16,6 +22,10 @@ function BackgroundTasks() {
   useAccountQuery();
   useConnectionMonitor();
   useLiveUpdates();
+  usePushRegistration();
+  useScheduledNotifications();
+  useMissedNotifications();
+  useNotificationTaps();
   useReportSender();
   return null;
 }

@@ -1,3 +1,4 @@
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
 import { FaultDetailScreen } from '../screens/FaultDetailScreen';
@@ -22,6 +23,7 @@ export const TAB_ROUTES = [
 
 /** The screens that open above the tabs: `{name, component, path?, roles?}`. */
 export const STACK_ROUTES = [
+  { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
   { name: 'Profile', component: ProfileScreen, path: 'profile' },
   { name: 'Settings', component: SettingsScreen, path: 'settings' },
   { name: 'HomeZone', component: HomeZoneScreen, path: 'settings/home-zone' },

@@ -3,6 +3,7 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
+import { createFakePushGateway } from '../dev/push.fake';
 import { createFakeServer } from '../dev/server.fake';
 import { useClockStore } from '../stores/clockStore';
 import { persistedStores } from '../stores/createPersistedStore';
@@ -56,6 +57,7 @@ function createServices({ server, token }) {
       getPhotoUri: jest.fn(async (name) => `file:///${name}`),
       deletePhoto: jest.fn(),
     },
+    pushGateway: createFakePushGateway(),
     tokenStorage: { loadToken: async () => token, saveToken: jest.fn(), clearToken: jest.fn() },
   };
 }
