@@ -3,7 +3,7 @@ import { useOverlayStore } from '../stores/overlayStore';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
-/** Shows the question of `requestConfirmation`. */
+/** Shows the question of `requestConfirmation`. A null `cancelLabel` leaves only one button. */
 export function ConfirmationDialog() {
   const { t } = useTranslation();
   const confirmation = useOverlayStore((state) => state.confirmation);
@@ -17,7 +17,7 @@ export function ConfirmationDialog() {
         variant={confirmation.isDestructive ? 'panic' : 'primary'}
         onPress={() => answer(true)}
       />
-      <Button label={cancelLabel} variant="text" onPress={() => answer(false)} />
+      {cancelLabel && <Button label={cancelLabel} variant="text" onPress={() => answer(false)} />}
     </Dialog>
   );
 }
