@@ -1,4 +1,4 @@
-"""What every change to a floor's layout shares: its locks and its announcement.
+"""What every change to a floor's layout shares: locking, saving and publishing.
 
 Lock order: building, floors, memberships, resources, each in id order. Booking writes lock a
 membership and then resources, so the two never deadlock.
@@ -7,12 +7,15 @@ membership and then resources, so the two never deadlock.
 from collections.abc import Sequence
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from sqlalchemy import ColumnElement
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.errors import NotFoundError
-from floorspot.floors.models import BuildingRow, FloorRow
+from floorspot.floors.errors import DuplicateIdError
+from floorspot.floors.models import BuildingRow, FloorRow, ZoneRow
 from floorspot.organisations.models import MembershipRow
 from floorspot.realtime.events import LayoutEvent
 from floorspot.realtime.publishing import publish_event
@@ -67,6 +70,16 @@ async def clear_home_zones(session: AsyncSession, zone_ids: Sequence[UUID]) -> N
         .where(col(MembershipRow.id).in_(membership_ids))
         .values(home_zone_id=None)
     )
+
+
+async def save_rows(session: AsyncSession, rows: Sequence[ResourceRow | ZoneRow]) -> None:
+    session.add_all(rows)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise DuplicateIdError from error
+        raise
 
 
 async def publish_floor_change(session: AsyncSession, floor: FloorRow) -> None:

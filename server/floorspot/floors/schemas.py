@@ -1,5 +1,5 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -9,6 +9,13 @@ from floorspot.schemas import Name, Schema
 Level = Annotated[int, Field(ge=-20, le=200)]
 WidthM = Annotated[float, Field(ge=1, le=1000)]
 FileUrl = Annotated[str, Field(pattern=FILE_URL_PATTERN)]
+NewId = Annotated[
+    UUID,
+    Field(
+        default_factory=uuid4,
+        description="Chosen by the client, so that a resent request gets 409 and creates no copy.",
+    ),
+]
 
 
 class Point(Schema):
@@ -85,6 +92,7 @@ class FloorUpdate(Schema):
 
 
 class ZoneCreate(Schema):
+    id: NewId
     floor_id: UUID
     name: Name
     polygon: Corners

@@ -35,7 +35,7 @@ async def delete_zone(session: AsyncSession, org_id: UUID, zone_id: UUID) -> Non
 
 async def _save_zone(session: AsyncSession, floor: FloorRow, zone: ZoneRow) -> Zone:
     validate_polygon(floor, zone.polygon)
-    session.add(zone)
+    await layout.save_rows(session, [zone])
     await _assign_zones(session, floor, ZoneIndex(await list_floor_zones(session, floor.id)))
     await layout.publish_floor_change(session, floor)
     return Zone.model_validate(zone)

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from floorspot.floors.schemas import NewId
 from floorspot.resources.models import ResourceStatus, ResourceType
 from floorspot.schemas import Name, Schema
 
@@ -32,6 +33,7 @@ Capacity = Annotated[int, Field(ge=1, le=1000)]
 
 
 class ResourceCreate(Schema):
+    id: NewId
     floor_id: UUID
     type: ResourceType
     name: Name

@@ -67,5 +67,5 @@ async def _save_resources(
         resource.zone_id = zone_index.find_zone_id(resource.x, resource.y)
         if resource.type != ResourceType.EQUIPMENT:
             resource.equipment_type = None
-    session.add_all(resources)
+    await layout.save_rows(session, resources)
     await layout.publish_floor_change(session, floor)

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from floorspot.metadata import metadata
@@ -33,6 +35,7 @@ def create_office(factory, clock):
         )
         return caller, {
             "org_id": organisation.id,
+            "new_id": uuid4(),
             "membership_id": factory.create_member(organisation).id,
             "building_id": building.id,
             "floor_id": floor.id,

@@ -1,6 +1,7 @@
 """One valid request and the least access that it needs, for every route of the API.
 
-`{name}` in a path, query or body stands for the id of an object from `conftest.create_office`.
+`{name}` in a path, query or body stands for the id of an object from `conftest.create_office`;
+`{new_id}` is the id that the client chooses for a new object.
 """
 
 import json
@@ -52,7 +53,7 @@ TIME_RANGE = {"start": "2027-01-12T09:00:00Z", "end": "2027-01-12T10:00:00Z"}
 NAME = {"name": "New name"}
 PLAN = {"planImageUrl": "/files/{file_id}"}
 TRIANGLE = [{"x": 0, "y": 0}, {"x": 9, "y": 0}, {"x": 0, "y": 9}]
-DESK = {"floorId": "{floor_id}", "type": "desk", "x": 1, "y": 1, **NAME}
+DESK = {"id": "{new_id}", "floorId": "{floor_id}", "type": "desk", "x": 1, "y": 1, **NAME}
 
 ROUTE_CASES = [
     RouteCase("GET /health", PUBLIC),
@@ -133,7 +134,9 @@ ROUTE_CASES = [
     RouteCase("DELETE /admin/floors/{floor_id}", ADMIN),
     RouteCase("GET /admin/floors/{floor_id}/deletion-impact", ADMIN),
     RouteCase(
-        "POST /admin/zones", ADMIN, body={"floorId": "{floor_id}", "polygon": TRIANGLE, **NAME}
+        "POST /admin/zones",
+        ADMIN,
+        body={"id": "{new_id}", "floorId": "{floor_id}", "polygon": TRIANGLE, **NAME},
     ),
     RouteCase("PATCH /admin/zones/{zone_id}", ADMIN, body=NAME),
     RouteCase("DELETE /admin/zones/{zone_id}", ADMIN),

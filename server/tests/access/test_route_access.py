@@ -69,6 +69,7 @@ def test_request_with_own_ids_succeeds_within_its_organisation(
         pytest.param(case, id_name, id=f"{case.route} {id_name}")
         for case in MEMBER_CASES
         for id_name in case.list_id_names()
+        if id_name != "new_id"
     ],
 )
 def test_id_of_another_organisation_acts_like_an_unknown_id(
@@ -85,4 +86,23 @@ def test_id_of_another_organisation_acts_like_an_unknown_id(
     expected = case.send(client, own_ids | {id_name: unknown_id}, headers)
     assert response.is_success if case.has_filter_ids else response.status_code == 404
     assert response.text.replace(str(other_id), str(unknown_id)) == expected.text
+    assert dump_rows(other_ids["org_id"]) == other_rows
+
+
+@pytest.mark.parametrize(
+    "case", [case for case in MEMBER_CASES if "new_id" in case.list_id_names()], ids=get_route
+)
+def test_new_id_cannot_overwrite_an_object_of_another_organisation(
+    client, factory, create_office, dump_rows, case
+):
+    caller, own_ids = create_office(Role.ADMIN)
+    other_caller, other_ids = create_office(Role.ADMIN)
+    case.send(client, other_ids, factory.create_headers(other_caller))
+    other_rows = dump_rows(other_ids["org_id"])
+
+    response = case.send(
+        client, own_ids | {"new_id": other_ids["new_id"]}, factory.create_headers(caller)
+    )
+
+    assert response.json()["code"] == "duplicate_id"
     assert dump_rows(other_ids["org_id"]) == other_rows

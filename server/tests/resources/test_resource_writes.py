@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from floorspot.resources.models import ResourceRow
@@ -85,6 +87,18 @@ def test_batch_with_one_bad_position_creates_nothing(create_batch, factory, body
 
     assert response.status_code == 422
     assert factory.list_rows(ResourceRow) == []
+
+
+def test_resent_request_with_a_client_id_creates_no_copy(create_resource, factory):
+    resource_id = uuid4()
+    create_resource(id=str(resource_id))
+
+    assert create_resource(id=str(resource_id)).json()["code"] == "duplicate_id"
+    assert [resource.id for resource in factory.list_rows(ResourceRow)] == [resource_id]
+
+
+def test_batch_that_repeats_an_id_is_refused(create_batch, body):
+    assert create_batch([body | {"id": str(uuid4())}] * 2).json()["code"] == "duplicate_id"
 
 
 def test_batch_publishes_one_event(create_batch, body, event_recorder):
