@@ -1,6 +1,11 @@
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
+import { InviteMembersScreen } from '../screens/admin/InviteMembersScreen';
+import { MemberScreen } from '../screens/admin/MemberScreen';
+import { MembersScreen } from '../screens/admin/MembersScreen';
+import { OrganisationScreen } from '../screens/admin/OrganisationScreen';
+import { TimezoneScreen } from '../screens/admin/TimezoneScreen';
 import { FaultDetailScreen } from '../screens/FaultDetailScreen';
 import { FaultPhotoScreen } from '../screens/FaultPhotoScreen';
 import { FaultsScreen } from '../screens/FaultsScreen';
@@ -12,7 +17,7 @@ import { PeopleScreen } from '../screens/PeopleScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ReportFaultScreen } from '../screens/ReportFaultScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { FACILITY_ROLES } from '../utils/roles';
+import { ADMIN_ROLES, FACILITY_ROLES } from '../utils/roles';
 
 /** The tabs, in order: `{name, component, path, icon?}`. Without an icon a tab shows initials. */
 export const TAB_ROUTES = [
@@ -32,4 +37,24 @@ export const STACK_ROUTES = [
   { name: 'Faults', component: FaultsScreen, path: 'faults', roles: FACILITY_ROLES },
   { name: 'FaultDetail', component: FaultDetailScreen, path: 'faults/:faultId' },
   { name: 'FaultPhoto', component: FaultPhotoScreen },
+  { name: 'AdminMembers', component: MembersScreen, path: 'admin/members', roles: ADMIN_ROLES },
+  {
+    name: 'AdminMember',
+    component: MemberScreen,
+    path: 'admin/members/:membershipId',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'AdminInviteMembers',
+    component: InviteMembersScreen,
+    path: 'admin/invite',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'AdminOrganisation',
+    component: OrganisationScreen,
+    path: 'admin/organisation',
+    roles: ADMIN_ROLES,
+  },
+  { name: 'AdminTimezone', component: TimezoneScreen, roles: ADMIN_ROLES },
 ];
