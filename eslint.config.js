@@ -4,7 +4,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const TEST_FILES = ['**/*.test.js', 'test/**'];
-const NODE_FILES = ['**/*.config.js', 'benchmarks/**', 'dev/start.js', 'e2e/**'];
+const NODE_FILES = ['**/*.config.js', '.ci/**', 'benchmarks/**', 'dev/start.js', 'e2e/**'];
 
 module.exports = defineConfig([
   globalIgnores(['api/schema.d.ts', 'server/', '**/dist/', '**/.expo/', 'android/', 'ios/']),
@@ -40,7 +40,7 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
-  { files: ['benchmarks/**', 'dev/**'], rules: { 'no-console': 'off' } },
+  { files: ['.ci/**', 'benchmarks/**', 'dev/**'], rules: { 'no-console': 'off' } },
   // Playwright names a fixture's callback `use`, which the rule mistakes for React's hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);
