@@ -25,26 +25,27 @@ const STALE_KEYS = {
   ],
 };
 
-function patchAvailability(queryClient, event) {
-  const queries = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ['availability', event.floorId] });
-  for (const { queryKey, state } of queries) {
-    if (state.fetchStatus === 'fetching') {
-      // The response in flight may predate the event.
-      refetchQueries(queryClient, queryKey);
-    } else if (state.data) {
-      queryClient.setQueryData(queryKey, applyBookingEvent(state.data, event));
-      // Setting data clears the invalidation, but this event does not replace the missed ones.
-      if (state.isInvalidated) queryClient.invalidateQueries({ queryKey });
-    }
-  }
+function findQueries(queryClient, queryKey) {
+  return queryClient.getQueryCache().findAll({ queryKey });
 }
 
-/** Refetches the matching queries. Unlike a plain invalidation, this also restarts a first fetch. */
-export async function refetchQueries(queryClient, queryKey) {
-  await queryClient.cancelQueries({ queryKey, type: 'active' });
-  await queryClient.invalidateQueries({ queryKey });
+/**
+ * Refetches the matching queries after their current requests, whose responses may predate the
+ * event. Cancelling those instead would starve a slow connection while events keep coming.
+ */
+async function refetchQueries(queryClient, queryKey) {
+  await Promise.allSettled(findQueries(queryClient, queryKey).map((query) => query.promise));
+  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+}
+
+function patchAvailability(queryClient, event) {
+  for (const { queryKey, state } of findQueries(queryClient, ['availability', event.floorId])) {
+    if (state.data) queryClient.setQueryData(queryKey, applyBookingEvent(state.data, event));
+    // The patch replaces neither an outstanding refetch nor a response that is in flight.
+    if (state.isInvalidated || state.fetchStatus === 'fetching') {
+      refetchQueries(queryClient, queryKey);
+    }
+  }
 }
 
 /** Returns the function that applies a WebSocket event to the cached queries. */
