@@ -7,13 +7,14 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const FIRST_PORT = Number(process.env.E2E_API_PORT ?? 8300);
 
 /** Returns `get`, `post`, `put`, `patch` and `delete`, which reject on an error status. */
-export function createClient(url, token) {
+export function createClient(url, token, orgId) {
   const createMethod = (method) => async (route, body) => {
     const isForm = body instanceof FormData;
     const response = await fetch(url + route, {
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
+        ...(orgId && { 'X-Org-Id': orgId }),
         ...(!isForm && { 'Content-Type': 'application/json' }),
       },
       body: isForm ? body : JSON.stringify(body),
@@ -28,6 +29,7 @@ export function createClient(url, token) {
     put: createMethod('PUT'),
     patch: createMethod('PATCH'),
     delete: createMethod('DELETE'),
+    selectOrganisation: (id) => createClient(url, token, id),
   };
 }
 
