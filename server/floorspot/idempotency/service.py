@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Request
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select, update
+from sqlmodel import bindparam, col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.dependencies import CurrentMember
@@ -19,6 +19,17 @@ from floorspot.schemas import Schema
 DEFAULT_RETENTION = timedelta(days=1)
 
 ResponseT = TypeVar("ResponseT", bound=Schema)
+
+_HAS_PRIMARY_KEY = (
+    (col(IdempotencyKeyRow.membership_id) == bindparam("member_id"))
+    & (col(IdempotencyKeyRow.path) == bindparam("route"))
+    & (col(IdempotencyKeyRow.key) == bindparam("given_key"))
+)
+_INSERT_KEY = (
+    insert(IdempotencyKeyRow).on_conflict_do_nothing().returning(col(IdempotencyKeyRow.key))
+)
+_SELECT_RESPONSE = select(IdempotencyKeyRow.response_json).where(_HAS_PRIMARY_KEY)
+_STORE_RESPONSE = update(IdempotencyKeyRow).where(_HAS_PRIMARY_KEY)
 
 
 @dataclass(frozen=True)
@@ -44,36 +55,23 @@ class Idempotency:
         if self.key is None:
             return await operation()
 
-        is_this_key = (
-            (col(IdempotencyKeyRow.membership_id) == self.membership_id)
-            & (col(IdempotencyKeyRow.path) == self.path)
-            & (col(IdempotencyKeyRow.key) == self.key)
-        )
-        if not await self._insert_key(retention):
-            stored = await self.session.exec(select(IdempotencyKeyRow).where(is_this_key))
-            return response_type.model_validate_json(stored.one().response_json or "")
+        connection = await self.session.connection()
+        row = {
+            "membership_id": self.membership_id,
+            "path": self.path,
+            "key": self.key,
+            "expires_at": self.now + retention if retention else None,
+        }
+        primary_key = {"member_id": self.membership_id, "route": self.path, "given_key": self.key}
+        if await connection.scalar(_INSERT_KEY, row) is None:
+            stored = await connection.execute(_SELECT_RESPONSE, primary_key)
+            return response_type.model_validate_json(stored.scalar_one() or "")
 
         response = await operation()
-        await self.session.exec(
-            update(IdempotencyKeyRow)
-            .where(is_this_key)
-            .values(response_json=response.model_dump_json())
+        await connection.execute(
+            _STORE_RESPONSE, {**primary_key, "response_json": response.model_dump_json()}
         )
         return response
-
-    async def _insert_key(self, retention: timedelta | None) -> bool:
-        result = await self.session.exec(
-            insert(IdempotencyKeyRow)
-            .values(
-                membership_id=self.membership_id,
-                path=self.path,
-                key=self.key,
-                expires_at=self.now + retention if retention else None,
-            )
-            .on_conflict_do_nothing()
-            .returning(col(IdempotencyKeyRow.key))
-        )
-        return result.first() is not None
 
 
 async def _get_idempotency(
