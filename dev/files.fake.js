@@ -10,5 +10,24 @@ export const files = {
     return URL.createObjectURL(await response.blob());
   },
 
+  async uploadFile({ uri }, url, { headers, signal, onProgress }) {
+    const form = new FormData();
+    form.append('file', await (await fetch(uri)).blob());
+    signal.throwIfAborted();
+
+    // Unlike `fetch`, XMLHttpRequest reports upload progress.
+    const request = new XMLHttpRequest();
+    request.open('POST', url);
+    Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
+    request.upload.onprogress = ({ loaded, total }) =>
+      onProgress({ bytesSent: loaded, totalBytes: total });
+    signal.addEventListener('abort', () => request.abort());
+    return new Promise((resolve, reject) => {
+      request.onload = () => resolve({ status: request.status, body: request.responseText });
+      request.onerror = request.onabort = () => reject(new Error(`Upload to ${url} failed`));
+      request.send(form);
+    });
+  },
+
   clearDownloads: () => caches.delete(DOWNLOAD_CACHE),
 };

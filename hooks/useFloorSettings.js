@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useServices } from '../context/ServicesContext';
 import { showToast } from '../stores/overlayStore';
 import { formatWidthInput, parseFloorSize } from '../utils/admin/floorForm';
 import { getAspectRatio } from '../utils/admin/floorSize';
-import { hasErrors, validateName, validateWidth } from '../utils/admin/validation';
+import { validateName, validateWidth } from '../utils/admin/validation';
 import { useAdminDeletion } from './useAdminDeletion';
 import { useUpdateFloor } from './useAdminFloors';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useFormSubmission } from './useFormSubmission';
 import { usePlanUpload } from './usePlanUpload';
 import { useTranslation } from './useTranslation';
 
@@ -15,12 +15,10 @@ import { useTranslation } from './useTranslation';
 export function useFloorSettings(floor) {
   const navigation = useNavigation();
   const { t, language } = useTranslation();
-  const { haptics } = useServices();
   const upload = usePlanUpload();
   const updateFloor = useUpdateFloor(floor.id);
   const { requestDeletion, isDeleting } = useAdminDeletion('floor');
   const [input, setInput] = useState({});
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const [previewFloor, setPreviewFloor] = useState(null);
 
   const savedValues = { ...floor, widthText: formatWidthInput(floor.widthM, language) };
@@ -42,56 +40,43 @@ export function useFloorSettings(floor) {
     navigation.goBack();
   }
 
-  function saveFloor() {
+  async function saveFloor() {
     const { widthText, ...fields } = input;
     const scale = requiresPreview && {
       widthM: size.widthM,
       planImageUrl: upload.plan?.planImageUrl,
     };
-    updateFloor.mutate(
-      { ...fields, ...scale },
-      {
-        onSuccess({ name }) {
-          showToast(t('admin.floor.saved', { name }));
-          closeScreen();
-        },
-      },
-    );
+    const { name } = await updateFloor.mutateAsync({ ...fields, ...scale });
+    showToast(t('admin.floor.saved', { name }));
+    closeScreen();
   }
 
-  function submitForm() {
-    if (hasErrors(errors)) {
-      haptics.signalError();
-      setIsSubmitted(true);
-    } else if (requiresPreview) {
-      const { matchAppColours } = values;
-      const mapImageUrl = matchAppColours ? plan.darkImageUrl : plan.planImageUrl;
-      setPreviewFloor({ id: floor.id, ...size, matchAppColours, mapImageUrl });
-    } else {
-      saveFloor();
-    }
+  function openPreview() {
+    const { matchAppColours } = values;
+    const mapImageUrl = matchAppColours ? plan.darkImageUrl : plan.planImageUrl;
+    setPreviewFloor({ id: floor.id, ...size, matchAppColours, mapImageUrl });
   }
+
+  const submission = useFormSubmission(errors, async () =>
+    requiresPreview && !previewFloor ? openPreview() : saveFloor(),
+  );
 
   async function deleteFloor() {
     if (await requestDeletion(floor)) closeScreen();
   }
 
   return {
+    ...submission,
     values,
-    errors: isSubmitted ? errors : {},
     plan,
     size,
     upload,
     previewFloor,
     hasChanges,
     requiresPreview,
-    isSaving: updateFloor.isPending,
-    saveError: updateFloor.error,
     isDeleting,
     changeValues: (changes) => setInput((current) => ({ ...current, ...changes })),
-    submitForm,
     closePreview: () => setPreviewFloor(null),
-    saveFloor,
     deleteFloor,
   };
 }

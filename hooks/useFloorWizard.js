@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useServices } from '../context/ServicesContext';
 import { parseFloorSize, suggestNameAndLevel } from '../utils/admin/floorForm';
-import { hasErrors, validateName, validateWidth } from '../utils/admin/validation';
+import { validateName, validateWidth } from '../utils/admin/validation';
 import { useCreateFloor, useSaveBuilding } from './useAdminFloors';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useFormSubmission } from './useFormSubmission';
 import { usePlanUpload } from './usePlanUpload';
 import { useTranslation } from './useTranslation';
 
@@ -24,12 +24,10 @@ const VALIDATORS = {
 export function useFloorWizard(buildings, initialBuildingId) {
   const navigation = useNavigation();
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const upload = usePlanUpload();
   const saveBuilding = useSaveBuilding();
   const createFloor = useCreateFloor();
   const [stepIndex, setStepIndex] = useState(0);
-  const [isSubmitted, setIsSubmitted] = useState(false);
   const [input, setInput] = useState({});
   const markSaved = useDiscardGuard(stepIndex > 0 || Object.keys(input).length > 0);
 
@@ -43,69 +41,42 @@ export function useFloorWizard(buildings, initialBuildingId) {
   const floors = buildings.find((building) => building.id === buildingId)?.floors ?? [];
   const values = { ...defaults, ...input, ...suggestNameAndLevel(input, floors, t) };
   const step = WIZARD_STEPS[stepIndex];
-  const errors = VALIDATORS[step]({ ...values, plan: upload.plan }, t);
   const size = parseFloorSize(values.widthText, upload.plan);
-  const isSaving = saveBuilding.isPending || createFloor.isPending;
 
   const changeValues = (changes) => setInput((current) => ({ ...current, ...changes }));
 
-  function openStep(index) {
-    setIsSubmitted(false);
-    setStepIndex(index);
+  async function createBuilding() {
+    const { id } = await saveBuilding.mutateAsync({ name: values.buildingName });
+    // If saving the floor fails, the next attempt must not create the building again.
+    changeValues({ buildingId: id });
+    return id;
   }
 
-  function saveFloor(savedBuildingId) {
-    const { name, level, matchAppColours } = values;
-    const { planImageUrl } = upload.plan;
-    const floor = { name, level, matchAppColours, planImageUrl, widthM: size.widthM };
-    createFloor.mutate(
-      { ...floor, buildingId: savedBuildingId },
-      {
-        onSuccess({ id }) {
-          markSaved();
-          navigation.replace('AdminFloorEditor', { floorId: id });
-        },
-      },
-    );
+  async function saveFloor() {
+    const floor = await createFloor.mutateAsync({
+      buildingId: buildingId ?? (await createBuilding()),
+      name: values.name,
+      level: values.level,
+      matchAppColours: values.matchAppColours,
+      planImageUrl: upload.plan.planImageUrl,
+      widthM: size.widthM,
+    });
+    markSaved();
+    navigation.replace('AdminFloorEditor', { floorId: floor.id });
   }
 
-  function saveBuildingAndFloor() {
-    saveBuilding.mutate(
-      { name: values.buildingName },
-      {
-        onSuccess({ id }) {
-          // If saving the floor fails, the next attempt must not create the building again.
-          changeValues({ buildingId: id });
-          saveFloor(id);
-        },
-      },
-    );
-  }
-
-  function submitStep() {
-    if (isSaving) return;
-    if (hasErrors(errors)) {
-      haptics.signalError();
-      setIsSubmitted(true);
-    } else if (step !== 'scale') {
-      openStep(stepIndex + 1);
-    } else if (buildingId) {
-      saveFloor(buildingId);
-    } else {
-      saveBuildingAndFloor();
-    }
-  }
+  const submission = useFormSubmission(
+    VALIDATORS[step]({ ...values, plan: upload.plan }, t),
+    async () => (step === 'scale' ? saveFloor() : setStepIndex(stepIndex + 1)),
+  );
 
   return {
+    ...submission,
     stepIndex,
     values,
-    errors: isSubmitted ? errors : {},
     size,
     upload,
-    isSaving,
-    saveError: createFloor.error ?? (buildingId ? null : saveBuilding.error),
     changeValues,
-    submitStep,
-    openPreviousStep: () => openStep(stepIndex - 1),
+    openPreviousStep: () => setStepIndex(stepIndex - 1),
   };
 }

@@ -1,6 +1,10 @@
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import MapIcon from 'lucide-react-native/icons/map';
 import Users from 'lucide-react-native/icons/users';
+import { AddFloorScreen } from '../screens/admin/AddFloorScreen';
+import { AdminScreen } from '../screens/admin/AdminScreen';
+import { FloorEditorScreen } from '../screens/admin/FloorEditorScreen';
+import { FloorSettingsScreen } from '../screens/admin/FloorSettingsScreen';
 import { InviteMembersScreen } from '../screens/admin/InviteMembersScreen';
 import { MemberScreen } from '../screens/admin/MemberScreen';
 import { MembersScreen } from '../screens/admin/MembersScreen';
@@ -37,6 +41,25 @@ export const STACK_ROUTES = [
   { name: 'Faults', component: FaultsScreen, path: 'faults', roles: FACILITY_ROLES },
   { name: 'FaultDetail', component: FaultDetailScreen, path: 'faults/:faultId' },
   { name: 'FaultPhoto', component: FaultPhotoScreen },
+  { name: 'Admin', component: AdminScreen, path: 'admin', roles: ADMIN_ROLES },
+  {
+    name: 'AdminFloorForm',
+    component: AddFloorScreen,
+    path: 'admin/add-floor',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'AdminFloorEditor',
+    component: FloorEditorScreen,
+    path: 'admin/floors/:floorId',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'AdminFloorSettings',
+    component: FloorSettingsScreen,
+    path: 'admin/floors/:floorId/settings',
+    roles: ADMIN_ROLES,
+  },
   { name: 'AdminMembers', component: MembersScreen, path: 'admin/members', roles: ADMIN_ROLES },
   {
     name: 'AdminMember',

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
 const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
 
@@ -16,6 +16,23 @@ export const files = {
       await partialFile.move(file, { overwrite: true });
     }
     return file.uri;
+  },
+
+  /**
+   * Posts a local file as the multipart field `file`, and resolves with `{status, body}` for any
+   * status. `onProgress` gets `{bytesSent, totalBytes}`; `signal` cancels the upload.
+   */
+  uploadFile({ uri, mimeType }, url, { headers, signal, onProgress }) {
+    return new File(uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      // A background session on iOS waits silently for the network instead of failing.
+      sessionType: 'foreground',
+      mimeType,
+      headers,
+      signal,
+      onProgress,
+    });
   },
 
   clearDownloads() {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useTranslation } from '../../hooks/useTranslation';
 import { validateName } from '../../utils/admin/validation';
 import { Button } from '../Button';
@@ -8,19 +8,10 @@ import { FormSheet } from './FormSheet';
 
 function NameForm({ values, onChange, placeholder, autoFocus, onSubmit, children }) {
   const { t, formatError } = useTranslation();
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
-  const [saveError, setSaveError] = useState(null);
-  const nameError = validateName(values.name, t);
-
-  async function submitName() {
-    setIsSubmitted(true);
-    if (nameError || isSaving) return;
-    setIsSaving(true);
-    setSaveError(null);
-    await onSubmit(values.name.trim()).catch(setSaveError);
-    setIsSaving(false);
-  }
+  const { errors, isSaving, saveError, submitForm } = useFormSubmission(
+    { name: validateName(values.name, t) },
+    () => onSubmit(values.name.trim()),
+  );
 
   return (
     <>
@@ -28,15 +19,15 @@ function NameForm({ values, onChange, placeholder, autoFocus, onSubmit, children
         label={t('admin.name')}
         value={values.name}
         placeholder={placeholder}
-        error={isSubmitted && nameError}
+        error={errors.name}
         autoFocus={autoFocus}
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={(name) => onChange({ name })}
-        onSubmitEditing={submitName}
+        onSubmitEditing={submitForm}
       />
       {saveError && <Notice tone="danger" message={formatError(saveError)} />}
-      <Button label={t('common.save')} isLoading={isSaving} onPress={submitName} />
+      <Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />
       {children}
     </>
   );

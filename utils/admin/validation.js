@@ -5,6 +5,8 @@ export const LEVEL_RANGE = { min: -20, max: 200 };
 export const WIDTH_RANGE = { min: 1, max: 1000 };
 export const CAPACITY_RANGE = { min: 1, max: 1000 };
 export const MAX_ATTRIBUTE_COUNT = 20;
+export const MIN_CORNER_COUNT = 3;
+export const MAX_CORNER_COUNT = 100;
 
 // At most two decimals, so that a thousands separator ("1,000") is refused instead of misread.
 const METRES_PATTERN = /^(\d+(?:[.,]\d{0,2})?)\s*m?$/i;

@@ -31,7 +31,13 @@ export function FloorSettingsForm({ floor }) {
         title={t('admin.review.title')}
         subtitle={sizes.join(' → ')}
         footer={
-          <StepActions {...saveState} label={t('admin.review.apply')} disabled={!isOnline} onPress={settings.saveFloor} onPrevious={settings.closePreview} />
+          <StepActions
+            {...saveState}
+            label={t('admin.review.apply')}
+            disabled={!isOnline}
+            onPress={settings.submitForm}
+            onPrevious={settings.closePreview}
+          />
         }
       >
         <RescalePreview floor={floor} newFloor={previewFloor} />
@@ -44,7 +50,12 @@ export function FloorSettingsForm({ floor }) {
       title={t('admin.floor.settings')}
       subtitle={joinDetails(floor.name, floor.buildingName)}
       footer={
-        <StepActions {...saveState} label={settings.requiresPreview ? t('admin.review.open') : t('common.save')} disabled={!isOnline || !settings.hasChanges || Boolean(upload.transfer)} onPress={settings.submitForm} />
+        <StepActions
+          {...saveState}
+          label={settings.requiresPreview ? t('admin.review.open') : t('common.save')}
+          disabled={!isOnline || !settings.hasChanges || Boolean(upload.transfer)}
+          onPress={settings.submitForm}
+        />
       }
     >
       <ScrollBody>

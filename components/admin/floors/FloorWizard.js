@@ -26,9 +26,9 @@ export function FloorWizard({ buildings, initialBuildingId }) {
     <StepActions
       label={isLastStep ? t('admin.wizard.finish') : t('admin.wizard.next')}
       error={wizard.saveError}
-      isLoading={wizard.isSaving}
+      isLoading={isLastStep && wizard.isSaving}
       disabled={Boolean(upload.transfer) || (isLastStep && !isOnline)}
-      onPress={wizard.submitStep}
+      onPress={wizard.submitForm}
       onPrevious={stepIndex > 0 ? wizard.openPreviousStep : undefined}
     />
   );
@@ -61,7 +61,7 @@ export function FloorWizard({ buildings, initialBuildingId }) {
         )}
         {step === 'scale' && (
           <>
-            <WidthField {...form} size={size} onSubmitEditing={wizard.submitStep} />
+            <WidthField {...form} size={size} onSubmitEditing={wizard.submitForm} />
             <PlanPreview
               plan={upload.plan}
               matchAppColours={values.matchAppColours}

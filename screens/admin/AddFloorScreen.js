@@ -6,7 +6,7 @@ import { useBuildings } from '../../hooks/useFloors';
 import { useTranslation } from '../../hooks/useTranslation';
 
 /** Adds a floor. The optional `buildingId` parameter preselects its building. */
-export function AdminFloorFormScreen({ route }) {
+export function AddFloorScreen({ route }) {
   const { t } = useTranslation();
   const query = useBuildings();
   if (query.data) {

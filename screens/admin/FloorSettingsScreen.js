@@ -5,7 +5,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useFloor } from '../../hooks/useFloors';
 import { useTranslation } from '../../hooks/useTranslation';
 
-export function AdminFloorSettingsScreen({ route }) {
+export function FloorSettingsScreen({ route }) {
   const { t } = useTranslation();
   const query = useFloor(route.params.floorId);
   if (query.data) return <FloorSettingsForm key={query.data.id} floor={query.data} />;

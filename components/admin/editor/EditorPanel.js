@@ -1,0 +1,51 @@
+import Pentagon from 'lucide-react-native/icons/pentagon';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { colors } from '../../../styles/colors';
+import { radii, spacing } from '../../../styles/spacing';
+import { OptionTiles } from '../../OptionTiles';
+import { ResourceControls } from './ResourceControls';
+import { createTypeOptions } from './ResourceForm';
+import { RowControls } from './RowControls';
+import { ZoneControls } from './ZoneControls';
+
+/** The tool tiles and the controls of the current tool. */
+export function EditorPanel({ editor, onViewMap }) {
+  const { t } = useTranslation();
+  const { tool } = editor;
+  const tools = [
+    ...createTypeOptions(t),
+    { value: 'zone', label: t('admin.editor.zone'), icon: Pentagon },
+  ];
+  const Controls = tool === 'zone' ? ZoneControls : ResourceControls;
+
+  return (
+    <View style={styles.panel}>
+      {tool === 'row' ? (
+        <RowControls editor={editor} />
+      ) : (
+        <>
+          <OptionTiles options={tools} value={tool} onChange={editor.selectTool} />
+          <Controls editor={editor} onViewMap={onViewMap} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: spacing.control,
+    // Only the upper border and its corners are on the screen.
+    marginHorizontal: -1,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.inset,
+    paddingBottom: spacing.card,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+});

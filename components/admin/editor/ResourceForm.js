@@ -1,0 +1,96 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { StyleSheet, View } from 'react-native';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { spacing } from '../../../styles/spacing';
+import { parseFormValues, validateFormValues } from '../../../utils/admin/resourceForm';
+import { RESOURCE_TYPES } from '../../../utils/resourceLabels';
+import { Button } from '../../Button';
+import { Notice } from '../../Notice';
+import { TYPE_ICONS } from '../../resourceIcons';
+import { SegmentedControl } from '../../SegmentedControl';
+import { SwitchRow } from '../../SwitchRow';
+import { TextField } from '../../TextField';
+import { AttributeField } from './AttributeField';
+import { EquipmentTypeField } from './EquipmentTypeField';
+
+export function createTypeOptions(t) {
+  return RESOURCE_TYPES.map((type) => ({
+    value: type,
+    label: t(`resources.type.${type}`),
+    icon: TYPE_ICONS[type],
+  }));
+}
+
+/** The fields of a resource, or with `isRow` those that the desks of a row share. */
+export function ResourceForm({ values, isRow = false, onChange, onSubmit }) {
+  const { t, formatError } = useTranslation();
+  const { errors, isSaving, saveError, submitForm } = useFormSubmission(
+    validateFormValues(values, t),
+    () => onSubmit(parseFormValues(values)),
+  );
+  const isEquipment = values.type === 'equipment';
+  const isTypeRefused = saveError?.code === 'has_active_bookings';
+
+  return (
+    <>
+      {!isRow && (
+        <SegmentedControl
+          options={createTypeOptions(t)}
+          value={values.type}
+          onChange={(type) => onChange({ type })}
+        />
+      )}
+      {isTypeRefused && (
+        <Notice
+          tone="danger"
+          message={t('admin.resource.typeInUse', { count: saveError.details.bookingCount })}
+        />
+      )}
+      <View style={styles.row}>
+        <TextField
+          label={isRow ? t('admin.row.firstName') : t('admin.name')}
+          value={values.name}
+          error={errors.name}
+          selectTextOnFocus
+          onChangeText={(name) => onChange({ name })}
+          style={styles.name}
+        />
+        {!isEquipment && !isRow && (
+          <TextField
+            label={t('admin.resource.capacity')}
+            value={values.capacityText}
+            error={errors.capacityText}
+            inputMode="numeric"
+            selectTextOnFocus
+            onChangeText={(capacityText) => onChange({ capacityText })}
+            style={styles.capacity}
+          />
+        )}
+      </View>
+      {isEquipment && (
+        <EquipmentTypeField
+          value={values.equipmentType}
+          error={errors.equipmentType}
+          onChange={onChange}
+        />
+      )}
+      <AttributeField values={values} error={errors.attributes} onChange={onChange} />
+      <SwitchRow
+        icon={CalendarCheck}
+        title={t('admin.resource.bookable')}
+        subtitle={t('admin.resource.bookableHint')}
+        value={values.bookable}
+        onValueChange={(bookable) => onChange({ bookable })}
+      />
+      {saveError && !isTypeRefused && <Notice tone="danger" message={formatError(saveError)} />}
+      <Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.card },
+  name: { flex: 2 },
+  capacity: { flex: 1 },
+});
