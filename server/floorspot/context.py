@@ -21,8 +21,6 @@ class AppContext:
     clock: Clock
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
-    # In autocommit mode, which saves the round trips of BEGIN and COMMIT.
-    read_session_factory: async_sessionmaker[AsyncSession]
     event_hub: EventHub
 
 
@@ -33,10 +31,6 @@ def create_context(
     session_factory = async_sessionmaker(
         engine, class_=AsyncSession, expire_on_commit=False, info={PUSH_GATEWAY_KEY: push_gateway}
     )
-    read_session_factory = async_sessionmaker(
-        engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
-    )
-    event_hub = EventHub(settings.database_url)
     return AppContext(
-        settings, mailer, clock, engine, session_factory, read_session_factory, event_hub
+        settings, mailer, clock, engine, session_factory, EventHub(settings.database_url)
     )

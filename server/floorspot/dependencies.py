@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,15 +15,10 @@ def get_context(connection: HTTPConnection) -> AppContext:
     return context
 
 
-async def _open_session(request: Request) -> AsyncIterator[AsyncSession]:
-    context = get_context(request)
-    if request.method == "GET":
-        async with context.read_session_factory() as session:
-            yield session
-    else:
-        async with context.session_factory() as session:
-            yield session
-            await session.commit()
+async def _open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with get_context(connection).session_factory() as session:
+        yield session
+        await session.commit()
 
 
 async def _get_now(connection: HTTPConnection) -> datetime:
@@ -35,10 +30,7 @@ async def _get_mailer(connection: HTTPConnection) -> Mailer:
 
 
 SessionDep = Annotated[AsyncSession, Depends(_open_session, scope="function")]
-"""Commits after the handler returns and before the response is sent; rolls back on an error.
-
-A GET request gets no transaction and must not write.
-"""
+"""Commits after the handler returns and before the response is sent; rolls back on an error."""
 
 Now = Annotated[datetime, Depends(_get_now)]
 MailerDep = Annotated[Mailer, Depends(_get_mailer)]

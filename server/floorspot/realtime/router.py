@@ -67,7 +67,7 @@ async def _serve_client(websocket: WebSocket, context: AppContext) -> CloseCode:
 
 
 async def _authenticate(context: AppContext, auth_session_id: UUID, org_id: UUID | None) -> Member:
-    async with context.read_session_factory() as session:
+    async with context.session_factory.begin() as session:
         return await authenticate_member(session, auth_session_id, org_id)
 
 
