@@ -1,0 +1,38 @@
+import { useBookingFlow } from '../../hooks/useBookingFlow';
+import { useOfficeTime } from '../../hooks/useClock';
+import { useResourceOverview } from '../../hooks/useResourceOverview';
+import { useSheetView } from '../../hooks/useSheetView';
+import { useShowBooking } from '../../hooks/useShowBooking';
+import { getLocalDate } from '../../utils/time';
+import { ResourceFaultActions } from '../faults/ResourceFaultActions';
+import { Conflict } from './Conflict';
+import { ResourceHeader } from './ResourceHeader';
+import { RESOURCE_VIEWS } from './ResourceViews';
+
+/** The content of the Resource sheet: header, one of `RESOURCE_VIEWS`, and the fault actions. */
+export function ResourceDetails({ resource, range }) {
+  const { timezone } = useOfficeTime();
+  const showBookingOnMap = useShowBooking();
+  const overview = useResourceOverview(resource, range);
+  const view = useSheetView(resource, overview);
+  const flow = useBookingFlow({
+    onBooked: (booking) =>
+      booking.resourceId === resource.id ? view.showBooking(booking) : showBookingOnMap(booking),
+  });
+
+  function chooseOtherTime() {
+    view.showForm(getLocalDate(flow.conflict.range.start, timezone));
+    flow.dismissConflict();
+  }
+
+  if (flow.conflict) return <Conflict flow={flow} onOtherTime={chooseOtherTime} />;
+
+  const ResourceView = RESOURCE_VIEWS[view.name];
+  return (
+    <>
+      <ResourceHeader resource={resource} status={overview.status} booking={view.booking} />
+      <ResourceView resource={resource} range={range} overview={overview} view={view} flow={flow} />
+      <ResourceFaultActions resource={resource} />
+    </>
+  );
+}
