@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { API_URL } from './config';
+import { calendar } from './services/calendar';
 import { dateTimePicker } from './services/dateTimePicker';
 import { createDevice } from './services/device';
 import { files } from './services/files';
@@ -12,6 +13,7 @@ import { createPushGateway } from './services/pushGateway';
 import { tokenStorage } from './services/tokenStorage';
 
 const services = {
+  calendar,
   dateTimePicker,
   device: createDevice(),
   files,

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../App';
 import { API_URL } from '../config';
+import { createFakeCalendar } from './calendar.fake';
 import { dateTimePicker } from './dateTimePicker.fake';
 import { device } from './device.fake';
 import { files } from './files.fake';
@@ -16,6 +17,7 @@ const apiUrl = localStorage.getItem('floorspot.dev.apiUrl') ?? API_URL;
 const pushOptions = JSON.parse(localStorage.getItem('floorspot.dev.pushOptions'));
 
 const services = {
+  calendar: createFakeCalendar(),
   dateTimePicker,
   device,
   files,

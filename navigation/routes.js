@@ -1,5 +1,7 @@
 import { NotificationsScreen } from '../screens/NotificationsScreen';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapIcon from 'lucide-react-native/icons/map';
+import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { AddFloorScreen } from '../screens/admin/AddFloorScreen';
 import { AdminScreen } from '../screens/admin/AdminScreen';
@@ -10,12 +12,15 @@ import { MemberScreen } from '../screens/admin/MemberScreen';
 import { MembersScreen } from '../screens/admin/MembersScreen';
 import { OrganisationScreen } from '../screens/admin/OrganisationScreen';
 import { TimezoneScreen } from '../screens/admin/TimezoneScreen';
+import { EquipmentScreen } from '../screens/EquipmentScreen';
 import { FaultDetailScreen } from '../screens/FaultDetailScreen';
 import { FaultPhotoScreen } from '../screens/FaultPhotoScreen';
 import { FaultsScreen } from '../screens/FaultsScreen';
+import { FindSpaceScreen } from '../screens/FindSpaceScreen';
 import { HomeZoneScreen } from '../screens/HomeZoneScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { MoreScreen } from '../screens/MoreScreen';
+import { MyBookingsScreen } from '../screens/MyBookingsScreen';
 import { MyReportsScreen } from '../screens/MyReportsScreen';
 import { PeopleScreen } from '../screens/PeopleScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -26,12 +31,15 @@ import { ADMIN_ROLES, FACILITY_ROLES } from '../utils/roles';
 /** The tabs, in order: `{name, component, path, icon?}`. Without an icon a tab shows initials. */
 export const TAB_ROUTES = [
   { name: 'Map', component: MapScreen, path: '', icon: MapIcon },
+  { name: 'FindSpace', component: FindSpaceScreen, path: 'find', icon: Search },
   { name: 'People', component: PeopleScreen, path: 'people', icon: Users },
+  { name: 'MyBookings', component: MyBookingsScreen, path: 'bookings', icon: CalendarCheck },
   { name: 'More', component: MoreScreen, path: 'more' },
 ];
 
 /** The screens that open above the tabs: `{name, component, path?, roles?}`. */
 export const STACK_ROUTES = [
+  { name: 'Equipment', component: EquipmentScreen, path: 'equipment' },
   { name: 'Notifications', component: NotificationsScreen, path: 'notifications' },
   { name: 'Profile', component: ProfileScreen, path: 'profile' },
   { name: 'Settings', component: SettingsScreen, path: 'settings' },

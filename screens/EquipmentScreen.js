@@ -9,7 +9,10 @@ export function EquipmentScreen() {
   const { floor } = useCurrentFloor();
   const criteria = useSearchCriteria('equipment');
   return (
-    <Screen title={t('bookings.search.equipmentTitle')} offlineMessage={t('bookings.offlineBanner')}>
+    <Screen
+      title={t('bookings.search.equipmentTitle')}
+      offlineMessage={t('bookings.offlineBanner')}
+    >
       <SpaceSearch criteria={criteria} floor={floor} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
+import { createFakeCalendar } from '../dev/calendar.fake';
 import { createFakePushGateway } from '../dev/push.fake';
 import { createFakeServer } from '../dev/server.fake';
 import { useClockStore } from '../stores/clockStore';
@@ -35,6 +36,7 @@ export function createServer(fields) {
 function createServices({ server, token }) {
   let idCount = 0;
   return {
+    calendar: createFakeCalendar(),
     dateTimePicker: { openDialog: jest.fn() },
     device: {
       platform: 'ios',

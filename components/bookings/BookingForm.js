@@ -40,7 +40,10 @@ function DayNotice({ selection, ownBookings, onShowBooking, onShowAlternatives }
   if (!overlap) return null;
 
   const message = t('bookings.sheet.overlap', { time: formatRange(overlap) });
-  const action = { label: t('bookings.alternatives.action'), onPress: () => onShowAlternatives(range) };
+  const action = {
+    label: t('bookings.alternatives.action'),
+    onPress: () => onShowAlternatives(range),
+  };
   return <Notice tone="danger" message={message} action={action} />;
 }
 
@@ -48,7 +51,14 @@ function DayNotice({ selection, ownBookings, onShowBooking, onShowAlternatives }
  * Day, timeline, times and the Book button. `children` go above the button. A range that overlaps
  * can still be sent: the server decides, and a refusal leads to alternatives.
  */
-export function BookingForm({ resource, initialDate, initialRange, flow, children, ...noticeProps }) {
+export function BookingForm({
+  resource,
+  initialDate,
+  initialRange,
+  flow,
+  children,
+  ...noticeProps
+}) {
   const selection = useRangeSelection(resource, { initialDate, initialRange });
   const formatBookLabel = useBookLabel();
   const isOnline = useIsOnline();

@@ -51,7 +51,12 @@ function NoRoomFreeDialog({ details, flow, onClose }) {
   }
 
   return (
-    <Dialog icon={Hourglass} title={t('bookings.panic.noneFree')} message={message} onClose={onClose}>
+    <Dialog
+      icon={Hourglass}
+      title={t('bookings.panic.noneFree')}
+      message={message}
+      onClose={onClose}
+    >
       <TimezoneNote instant={details.nextAvailableAt} align="center" />
       <OfflineNotice />
       {offerLabel && (

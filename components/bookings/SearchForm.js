@@ -70,7 +70,11 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
     <>
       <DayStrip value={criteria.date} onChange={(date) => updateInputs({ date })} />
       <ChipRow style={styles.chips}>
-        <TimeChip title={t('bookings.startTime')} value={range.start} onChange={criteria.selectStart} />
+        <TimeChip
+          title={t('bookings.startTime')}
+          value={range.start}
+          onChange={criteria.selectStart}
+        />
         <NumberChip
           title={t('bookings.search.duration')}
           icon={Timer}

@@ -64,7 +64,10 @@ export function SearchResultCard({ result, range, buildingId, isBestMatch, flow,
           <View style={styles.badges}>
             {isBestMatch && <Badge label={t('bookings.search.bestMatch')} />}
             {hasStatusBadge && <StatusBadge status={status} />}
-            <AttributeBadges attributes={resource.attributes} matchedAttributes={matchedAttributes} />
+            <AttributeBadges
+              attributes={resource.attributes}
+              matchedAttributes={matchedAttributes}
+            />
           </View>
           {['free', 'booked'].includes(status.state) && (
             <TimelineTrack extent={getVisibleRange(range, timezone)} busy={busy} height={6} />
@@ -83,7 +86,12 @@ export function SearchResultCard({ result, range, buildingId, isBestMatch, flow,
 
 const styles = StyleSheet.create({
   card: { gap: spacing.control },
-  details: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.card },
+  details: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.card,
+  },
   summary: { flex: 1, gap: spacing.control, paddingBottom: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -1,6 +1,6 @@
 import { addDays, floorToStep, getInstant, getLocalDate, getLocalTime, HOUR, STEP } from '../time';
 
-const MAX_DURATION = 10 * HOUR;
+export const MAX_DURATION = 10 * HOUR;
 
 export const RANGE_PRESETS = [
   { name: 'morning', startTime: '09:00', endTime: '13:00' },
@@ -14,7 +14,7 @@ export function getCurrentRange(now) {
 }
 
 /** Returns `range` with a start that is not in the past and a duration that can be booked. */
-function clampRange(range, now) {
+export function clampRange(range, now) {
   const start = Math.max(range.start, floorToStep(now));
   return { start, end: Math.min(Math.max(range.end, start + STEP), start + MAX_DURATION) };
 }
