@@ -7,8 +7,8 @@ import { SkeletonList } from '../Skeleton';
 import { ResourceDetails } from './ResourceDetails';
 
 /** The height that stays above the sheet, for the Map's header and the selected pin. */
-const MIN_UNCOVERED_HEIGHT = 150;
-const MAX_HEIGHT_RATIO = 0.76;
+const MIN_UNCOVERED_HEIGHT = 180;
+const MAX_HEIGHT_RATIO = 0.74;
 
 function locateResource(resource, floor) {
   return {

@@ -7,6 +7,9 @@ import { useMapStore } from '../../stores/mapStore';
 import { colors } from '../../styles/colors';
 import { spacing, TOUCH_TARGET } from '../../styles/spacing';
 import { countFreePins, MAP_FILTERS } from '../../utils/map/pinState';
+import { PanicBookingCard } from '../bookings/PanicBookingCard';
+import { PanicShortcut } from '../bookings/PanicShortcut';
+import { ResourceSheet } from '../bookings/ResourceSheet';
 import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
 import { FILTER_BAR_HEIGHT, FilterBar } from './FilterBar';
@@ -41,7 +44,7 @@ export function FloorMap({ floor }) {
   const [prefersList, setPrefersList] = useState(false);
   const [openSheet, setOpenSheet] = useState(null);
   const [footerHeight, setFooterHeight] = useState(ESTIMATED_FOOTER_HEIGHT);
-  const [sheetHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const tabBarHeight = useBottomTabBarHeight();
 
   const { layoutQuery, availabilityQuery, pins } = useFloorPins(floor.id, range);
@@ -102,14 +105,26 @@ export function FloorMap({ floor }) {
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={styles.footer}
         >
+          {focus?.panicBookingId && (
+            <PanicBookingCard bookingId={focus.panicBookingId} onClose={clearSelection} />
+          )}
           <TimeBar
             range={range}
             isListShown={isListShown}
             onTimePress={() => showSheet('time')}
             onListToggle={toggleList}
-          />
+          >
+            <PanicShortcut />
+          </TimeBar>
         </View>
       </View>
+      <ResourceSheet
+        floorId={floor.id}
+        resourceId={selectedResourceId}
+        range={range}
+        onClose={clearSelection}
+        onHeightChange={setSheetHeight}
+      />
       <FloorPickerSheet
         {...getSheetProps('floors')}
         floorId={floor.id}
