@@ -8,6 +8,7 @@ import {
   getLocalTime,
   parseInstant,
 } from './time';
+import { getTimezoneCity } from './timezones';
 
 const RELATIVE_DAY_KEYS = { '-1': 'time.yesterday', 0: 'time.today', 1: 'time.tomorrow' };
 
@@ -56,7 +57,7 @@ export function createTimeFormatter({ timezone, today, language, t }) {
   /** "Berlin time" when the phone's clock shows another time at `instant`, otherwise null */
   function formatTimezoneNote(instant) {
     if (!differsFromDeviceOffset(instant, timezone)) return null;
-    return t('time.timezoneNote', { city: timezone.split('/').at(-1).replaceAll('_', ' ') });
+    return t('time.timezoneNote', { city: getTimezoneCity(timezone) });
   }
 
   return {

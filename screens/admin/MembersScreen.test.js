@@ -34,7 +34,10 @@ beforeEach(() => {
   );
 });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
 const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const listBodies = (route) => server.findRequests(route).map((request) => request.body);

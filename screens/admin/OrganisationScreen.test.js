@@ -30,7 +30,7 @@ test('an edit survives choosing a timezone and is saved with it', async () => {
 });
 
 test('the advance limit previews the last bookable day', async () => {
-  await pressControl('radio', '7 days');
+  await pressControl('radio', '7');
 
   expect(screen.getByText('Last bookable day: Mon 18 Jan')).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ test('a blank name gets its message beside the field', async () => {
 });
 
 test('leaving with changes asks first', async () => {
-  await pressControl('radio', '30 days');
+  await pressControl('radio', '90');
 
   await pressControl('button', 'Back');
 

@@ -1,7 +1,7 @@
 import { useTranslation } from '../../../hooks/useTranslation';
 import { Card } from '../../Card';
-import { Chip, ChipRow } from '../../Chip';
 import { ListRow } from '../../ListRow';
+import { SegmentedControl } from '../../SegmentedControl';
 import { Stepper } from '../../Stepper';
 
 const BOOKING_RULES = {
@@ -14,6 +14,7 @@ export function BookingRuleCard({ name, icon, description, value, onChange }) {
   const { t } = useTranslation();
   const { presets, ...limits } = BOOKING_RULES[name];
   const title = t(`members.organisation.rules.${name}.title`);
+  const presetOptions = presets.map((preset) => ({ value: preset, label: String(preset) }));
 
   return (
     <Card role="group" aria-label={title}>
@@ -24,17 +25,7 @@ export function BookingRuleCard({ name, icon, description, value, onChange }) {
         value={value}
         onChange={onChange}
       />
-      <ChipRow>
-        {presets.map((count) => (
-          <Chip
-            key={count}
-            role="radio"
-            label={t(`members.organisation.rules.${name}.preset`, { value: count })}
-            isSelected={count === value}
-            onPress={() => onChange(count)}
-          />
-        ))}
-      </ChipRow>
+      <SegmentedControl options={presetOptions} value={value} onChange={onChange} />
     </Card>
   );
 }
