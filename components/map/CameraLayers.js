@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { applyAlpha, colors } from '../../styles/colors';
+import { FloorGlow } from './FloorGlow';
 import { planColors } from './planColors';
 
 /** Points per metre between the layers. It keeps their scale factors near 1. */
@@ -18,20 +18,27 @@ function getInverseTransform({ x, y, scale, bearing, pitch }) {
   ];
 }
 
-function getImageFrame({ widthM, heightM }, viewport) {
-  const imageScale = IMAGE_SIZE / Math.max(widthM, heightM);
-  const width = widthM * imageScale;
-  const height = heightM * imageScale;
+/** The floor's rectangle between the layers, with its origin at the viewport's centre. */
+function getFloorFrame({ widthM, heightM }, viewport) {
+  return {
+    x: viewport.width / 2,
+    y: viewport.height / 2,
+    width: widthM * LAYER_SCALE,
+    height: heightM * LAYER_SCALE,
+  };
+}
+
+/** The image is laid out at `IMAGE_SIZE`, which sets its decoded size, and scaled to `frame`. */
+function getImagePlacement(frame) {
+  const scale = Math.max(frame.width, frame.height) / IMAGE_SIZE;
+  const width = frame.width / scale;
+  const height = frame.height / scale;
   return {
     width,
     height,
-    left: (viewport.width - width) / 2,
-    top: (viewport.height - height) / 2,
-    transform: [
-      { translateX: (widthM * LAYER_SCALE) / 2 },
-      { translateY: (heightM * LAYER_SCALE) / 2 },
-      { scale: LAYER_SCALE / imageScale },
-    ],
+    left: frame.x + (frame.width - width) / 2,
+    top: frame.y + (frame.height - height) / 2,
+    transform: [{ scale }],
   };
 }
 
@@ -58,18 +65,13 @@ export function CameraLayers({ floor, viewport, image, liveCamera, drawnCamera, 
       ],
     };
   });
+  const frame = getFloorFrame(floor, viewport);
 
   return (
     <Animated.View style={[styles.layer, zoomStyle]}>
       <Animated.View style={[styles.layer, panStyle]}>
-        <View
-          testID="plan-floor"
-          style={[
-            styles.floor,
-            getImageFrame(floor, viewport),
-            drawnCamera.pitch > 0 && styles.glow,
-          ]}
-        >
+        {drawnCamera.pitch > 0 && <FloorGlow frame={frame} />}
+        <View testID="plan-floor" style={[styles.floor, getImagePlacement(frame)]}>
           {image.uri && (
             <Image
               testID="plan-image"
@@ -95,5 +97,4 @@ export function CameraLayers({ floor, viewport, image, liveCamera, drawnCamera, 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
   floor: { position: 'absolute', backgroundColor: planColors.floor },
-  glow: { boxShadow: `-50px 90px 160px ${applyAlpha(colors.accent, 0.26)}` },
 });

@@ -20,14 +20,14 @@ function BoxedText({ box, style, ...props }) {
   );
 }
 
-function Label({ label: { text, kind, box, isEmpty, isOwn }, isPlanLight }) {
+function Label({ label: { text, kind, box, isEmpty, isOwn, isLeftAligned }, isPlanLight }) {
   const { fontSize, letterSpacing } = LABEL_METRICS[kind];
   const kindStyles = {
     highlight: isOwn ? styles.own : styles.highlight,
     name: styles.backed,
     count: isEmpty ? styles.emptyCount : styles.count,
     desk: [styles.secondary, isPlanLight ? styles.backed : styles.desk],
-    zone: [styles.secondary, isPlanLight && styles.backed],
+    zone: isPlanLight ? styles.backed : [styles.secondary, isLeftAligned && styles.leftAligned],
   };
   return (
     <BoxedText
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   highlight: { color: colors.mapBackground, backgroundColor: colors.text },
   own: { backgroundColor: colors.primary },
   backed: { color: colors.text, backgroundColor: planColors.labelBackground },
+  leftAligned: { textAlign: 'left', borderRadius: 0 },
   secondary: { color: colors.textSecondary },
   desk: { backgroundColor: applyAlpha(planColors.floor, 0.85) },
   count: { color: colors.mapBackground, backgroundColor: colors.free },

@@ -14,7 +14,7 @@ function WallLayer({ paths }) {
       d={d}
       fill="none"
       stroke={wallColors[tone].edge}
-      strokeWidth={1.2}
+      strokeWidth={1.4}
       strokeLinecap="round"
     />
   ));

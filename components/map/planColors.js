@@ -30,7 +30,7 @@ export const zoneColors = {
 };
 
 function createWallColors(light, dark, edge) {
-  return { light: applyAlpha(light, 0.86), dark: applyAlpha(dark, 0.86), edge };
+  return { light: applyAlpha(light, 0.74), dark: applyAlpha(dark, 0.74), edge };
 }
 
 export const wallColors = {

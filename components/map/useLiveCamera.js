@@ -15,9 +15,10 @@ const REDRAW_COUNT = 4;
 
 /**
  * Holds the camera twice: `liveCamera` changes on the UI thread with every frame, and
- * `drawnCamera` is React state that follows it at each redraw. The `controls` are worklets.
+ * `drawnCamera` is React state that follows it at each redraw. The `controls` are worklets;
+ * `onGesture` is called when a gesture takes over the camera.
  */
-export function useLiveCamera(initialCamera) {
+export function useLiveCamera(initialCamera, onGesture) {
   const [drawnCamera, setDrawnCamera] = useState(initialCamera);
   const liveCamera = useSharedValue(initialCamera);
   const transition = useSharedValue(null);
@@ -48,13 +49,14 @@ export function useLiveCamera(initialCamera) {
       return transition.get()?.to ?? liveCamera.get();
     }
 
-    /** Stops at the current position, but never between two orientations. */
-    function stopTransition() {
+    /** Stops a transition at its current position, but never between two orientations. */
+    function beginGesture() {
       'worklet';
       const { bearing, pitch } = getRestingCamera();
       transition.set(null);
       cancelAnimation(progress);
       liveCamera.set({ ...liveCamera.get(), bearing, pitch });
+      scheduleOnRN(onGesture);
     }
 
     function animateTo(camera) {
@@ -72,8 +74,8 @@ export function useLiveCamera(initialCamera) {
       );
     }
 
-    return { requestRedraw, getRestingCamera, stopTransition, animateTo };
-  }, [liveCamera, progress, transition]);
+    return { requestRedraw, getRestingCamera, beginGesture, animateTo };
+  }, [liveCamera, onGesture, progress, transition]);
 
   return { liveCamera, drawnCamera, controls };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 import { centreCamera, fitCamera, isSameCamera, orientCamera } from '../../utils/map/camera';
 import { getFocusScale } from '../../utils/map/levelOfDetail';
@@ -6,48 +6,51 @@ import { useLiveCamera } from './useLiveCamera';
 
 /**
  * Moves the camera when `focusPoint`, `orientation` or `viewport` changes. A fitted floor stays
- * fitted and a focused point stays centred until the member moves the plan.
+ * fitted and a centred point stays centred until the next gesture.
  */
 export function usePlanCamera({ floorSize, deskSpacingM, viewport, orientation, focusPoint }) {
-  const focusScale = getFocusScale(deskSpacingM, orientation.pitch);
   const fittedCamera = useMemo(
     () => fitCamera(orientation, viewport, floorSize),
     [orientation, viewport, floorSize],
   );
+  const fitMove = { camera: fittedCamera, isFit: true };
 
-  function createFocusedCamera(camera) {
-    const scale = Math.max(camera.scale, focusScale);
-    return centreCamera({ ...camera, ...orientation, scale }, viewport, focusPoint);
+  function createCentringMove(camera, point) {
+    const scale = Math.max(camera.scale, getFocusScale(deskSpacingM, orientation.pitch));
+    return { camera: centreCamera({ ...camera, ...orientation, scale }, viewport, point), point };
   }
 
   const [initialMove] = useState(() =>
-    focusPoint
-      ? { mode: 'focus', camera: createFocusedCamera(fittedCamera) }
-      : { mode: 'fit', camera: fittedCamera },
+    focusPoint ? createCentringMove(fittedCamera, focusPoint) : fitMove,
   );
-  const { liveCamera, drawnCamera, controls } = useLiveCamera(initialMove.camera);
+  // Null after a gesture. It is kept here because the UI thread receives a move asynchronously.
   const lastMove = useRef(initialMove);
   const lastFocusPoint = useRef(focusPoint);
+  const forgetLastMove = useCallback(() => {
+    lastMove.current = null;
+  }, []);
+  const { liveCamera, drawnCamera, controls } = useLiveCamera(initialMove.camera, forgetLastMove);
 
-  function moveCamera(mode, camera) {
-    lastMove.current = { mode, camera };
-    if (!isSameCamera(camera, controls.getRestingCamera())) {
-      scheduleOnUI(controls.animateTo, camera);
+  const getTargetCamera = () => lastMove.current?.camera ?? controls.getRestingCamera();
+
+  function applyMove(move) {
+    if (!isSameCamera(move.camera, getTargetCamera())) {
+      scheduleOnUI(controls.animateTo, move.camera);
     }
+    lastMove.current = move;
   }
 
   const updateCamera = useEffectEvent(() => {
-    const camera = controls.getRestingCamera();
-    const mode = isSameCamera(camera, lastMove.current.camera) ? lastMove.current.mode : 'manual';
-    const isNewFocus = focusPoint !== lastFocusPoint.current;
+    const isNewFocus = focusPoint !== null && focusPoint !== lastFocusPoint.current;
     lastFocusPoint.current = focusPoint;
+    const point = isNewFocus ? focusPoint : lastMove.current?.point;
 
-    if (focusPoint && (isNewFocus || mode === 'focus')) {
-      moveCamera('focus', createFocusedCamera(camera));
-    } else if (mode === 'fit') {
-      moveCamera('fit', fittedCamera);
+    if (point) {
+      applyMove(createCentringMove(getTargetCamera(), point));
+    } else if (lastMove.current?.isFit) {
+      applyMove(fitMove);
     } else {
-      moveCamera('manual', orientCamera(camera, viewport, floorSize, orientation));
+      applyMove({ camera: orientCamera(getTargetCamera(), viewport, floorSize, orientation) });
     }
   });
   useEffect(() => updateCamera(), [fittedCamera, focusPoint]);
@@ -57,11 +60,7 @@ export function usePlanCamera({ floorSize, deskSpacingM, viewport, orientation, 
     drawnCamera,
     controls,
     isFitted: isSameCamera(drawnCamera, fittedCamera),
-    fitFloor: () => moveCamera('fit', fittedCamera),
-    zoomInOn(floorPoint) {
-      const camera = controls.getRestingCamera();
-      const scale = Math.max(camera.scale, focusScale);
-      moveCamera('manual', centreCamera({ ...camera, scale }, viewport, floorPoint));
-    },
+    fitFloor: () => applyMove(fitMove),
+    zoomInOn: (point) => applyMove(createCentringMove(getTargetCamera(), point)),
   };
 }

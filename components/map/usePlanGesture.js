@@ -36,7 +36,7 @@ export function usePlanGesture({
       'worklet';
       if (activeCount.get() === 0) hasPinched.set(false);
       activeCount.set(activeCount.get() + 1);
-      controls.stopTransition();
+      controls.beginGesture();
     }
 
     function endMove(velocityX, velocityY) {
@@ -96,6 +96,7 @@ export function usePlanGesture({
       .onEnd(({ x, y }, isCompleted) => {
         if (!isCompleted) return;
         const camera = controls.getRestingCamera();
+        controls.beginGesture();
         controls.animateTo(zoomCamera(camera, viewport, floorSize, DOUBLE_TAP_ZOOM, { x, y }));
       });
 
@@ -103,7 +104,10 @@ export function usePlanGesture({
       .withTestId('plan-tap')
       .maxDistance(TAP_DISTANCE)
       .onEnd(({ x, y }, isCompleted) => {
-        if (isCompleted) scheduleOnRN(onTap, getFloorPoint(liveCamera.get(), viewport, { x, y }));
+        // On Android, a touch on a transparent part of a control also reaches the plan.
+        const isCovered = y < viewport.topInset || y > viewport.height - viewport.bottomInset;
+        if (!isCompleted || isCovered) return;
+        scheduleOnRN(onTap, getFloorPoint(liveCamera.get(), viewport, { x, y }));
       });
 
     const moves = Gesture.Simultaneous(Gesture.Race(heldPan, pan), pinch);

@@ -13,6 +13,8 @@ const MAX_FAULT_DISTANCE = 20;
 const REST_DURATION = 250;
 const DOUBLE_TAP_DELAY = 260;
 const HOLD_DURATION = 450;
+const PINCH_RADIUS = 45;
+const PINCH_STEP_COUNT = 10;
 
 export function getCanvas(page) {
   return page.getByTestId('plan-canvas').filter({ visible: true }).last();
@@ -188,4 +190,50 @@ export async function dragOnPlan(page, floor, from, to, { isHeld = false } = {})
   if (isHeld) await page.waitForTimeout(HOLD_DURATION);
   await page.mouse.move(end.x, end.y, { steps: 12 });
   await page.mouse.up();
+}
+
+/** Opens the floor picker and chooses the floor `name`. */
+export async function selectFloor(page, name) {
+  await page.getByTestId('floor-title').click();
+  await page.getByRole('dialog').getByRole('radio', { name }).click();
+  await expect(page.getByTestId('floor-title')).toContainText(name);
+}
+
+/** Spreads two fingers around the middle of the plan until their distance has grown by `factor`. */
+export async function pinchPlan(page, factor) {
+  const { x, y, width, height } = await getCanvas(page).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, offsets) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset) => ({ x: x + width / 2 + offset, y: y + height / 2 })),
+    });
+
+  await sendTouch('touchStart', [-PINCH_RADIUS, PINCH_RADIUS]);
+  for (let step = 1; step <= PINCH_STEP_COUNT; step += 1) {
+    const radius = PINCH_RADIUS * (1 + ((factor - 1) * step) / PINCH_STEP_COUNT);
+    await sendTouch('touchMove', [-radius, radius]);
+  }
+  await sendTouch('touchEnd', []);
+  await locateAtRest(page, { x: 0, y: 0 });
+}
+
+/** Returns the texts of the labels that are ellipsised, leave the screen or overlap another. */
+export function findDefectiveLabels(page) {
+  return getCanvas(page)
+    .getByTestId('plan-label')
+    .evaluateAll((labels) => {
+      const boxes = labels.map((label) => label.getBoundingClientRect());
+      const doOverlap = (a, b) =>
+        Math.min(a.right, b.right) - Math.max(a.left, b.left) > 0.5 &&
+        Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 0.5;
+      return labels
+        .filter((label, index) => {
+          const box = boxes[index];
+          const isClipped = box.left < 0 || box.right > window.innerWidth;
+          const hasCollision = boxes.some((other) => other !== box && doOverlap(box, other));
+          return isClipped || hasCollision || label.scrollWidth > label.clientWidth;
+        })
+        .map((label) => label.textContent);
+    });
 }

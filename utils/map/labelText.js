@@ -10,10 +10,12 @@ export const LABEL_METRICS = {
 /** Upper bounds of Montserrat SemiBold's advance widths, in em. */
 const CHARACTER_WIDTHS = [
   [/[ .,:;'!|ijlI·]/, 0.32],
-  [/[1frt()/-]/, 0.44],
-  [/[mwMW@%]/, 1.14],
-  [/[a-zà-ÿ0-9]/, 0.69],
-  [/[A-ZÀ-Þß]/, 0.83],
+  [/[1frt()/-]/, 0.42],
+  [/[mwMW@%æÆ]/, 1.14],
+  [/[aceksvxyzJLT23567]/, 0.64],
+  [/[a-zß-ÿ0-9EFSXYZ]/, 0.69],
+  [/[ABCGKPRUV]/, 0.79],
+  [/[A-ZÀ-Þ]/, 0.84],
 ];
 const FALLBACK_WIDTH = 1.1;
 

@@ -31,7 +31,8 @@ function createRequest(placedPin, radius, text, kind) {
     const offsetY = radius + LABEL_GAP + height / 2;
     const above = { x, y: y - offsetY };
     const below = { x, y: y + offsetY };
-    if (kind === 'desk') return [below, above];
+    // A number between two rows of desks is unambiguous only when it is always on the same side.
+    if (kind === 'desk') return [below];
     const vertical = kind === 'highlight' || y < groundY ? [above, below] : [below, above];
     const shift = Math.max(width / 2 - radius, 0);
     const shifted = [shift, -shift].map((deltaX) => ({ x: x + deltaX, y: vertical[0].y }));
@@ -52,7 +53,7 @@ export function createPinLabelRequests({ placedPins, level, selectedResourceId, 
       const text = isOwn ? texts.you : colleague?.displayName || resource.name;
       requests.highlights.push(createRequest(placedPin, radius, text, 'highlight'));
     } else if (placedPin.appearance === 'icon') {
-      const isNamed = resource.type === 'room' || level.hasDeskLabels;
+      const isNamed = (resource.type === 'room' && resource.capacity > 1) || level.hasDeskLabels;
       if (isNamed) requests.names.push(createRequest(placedPin, radius, resource.name, 'name'));
     } else if (level.hasDeskLabels) {
       requests.desks.push(createRequest(placedPin, radius, shortenDeskName(resource.name), 'desk'));

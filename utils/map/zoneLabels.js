@@ -38,6 +38,7 @@ export function createZoneNameRequests(placedZones, area, isTilted) {
       key: placedZone.zone.id,
       text: placedZone.zone.name.toUpperCase(),
       kind: 'zone',
+      isLeftAligned: !isTilted,
       getPositions: (size) => getNamePositions(placedZone, area, size, isTilted),
     }));
 }
