@@ -66,7 +66,8 @@ export function createEventHandler(queryClient) {
     STALE_KEYS[event.type]?.forEach(markStale);
     if (event.type === 'booking') {
       patchAvailability(queryClient, event);
-      if (event.colleague) markStale('people');
+      // A freed interval names nobody, but it may have been a colleague's desk.
+      if (event.colleague || !event.isBusy) markStale('people');
     }
   };
 }

@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, action, isCompact = false, ch
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color={colors.textSecondary} align="center">
+        <AppText color={colors.textSecondary} align="center" style={styles.message}>
           {message}
         </AppText>
       )}
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingBottom: spacing.screen,
   },
+  message: { alignSelf: 'stretch' },
   action: { minWidth: 220, marginTop: spacing.card },
 });

@@ -6,15 +6,14 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../components/Badge';
 import { ListRow } from '../components/ListRow';
+import { OpenFaultsBadge, UnreadBadge, UnsentReportsBadge } from '../components/people/MoreBadges';
 import { OrganisationSwitcher } from '../components/people/OrganisationSwitcher';
 import { ProfileCard } from '../components/people/ProfileCard';
 import { Screen } from '../components/Screen';
 import { ScrollBody } from '../components/ScrollBody';
 import { SignOutButton } from '../components/settings/SignOutButton';
 import { useAccountQuery, useMembership } from '../hooks/useAccount';
-import { useUnreadCount } from '../hooks/useNotifications';
 import { useTranslation } from '../hooks/useTranslation';
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/spacing';
@@ -24,11 +23,11 @@ import { ADMIN_ROLES, FACILITY_ROLES } from '../utils/roles';
 const ENTRY_GROUPS = [
   [
     { route: 'Equipment', icon: Printer },
-    { route: 'Notifications', icon: Bell },
-    { route: 'MyReports', icon: Flag },
+    { route: 'Notifications', icon: Bell, badge: <UnreadBadge /> },
+    { route: 'MyReports', icon: Flag, badge: <UnsentReportsBadge /> },
   ],
   [
-    { route: 'Faults', icon: Wrench, roles: FACILITY_ROLES },
+    { route: 'Faults', icon: Wrench, badge: <OpenFaultsBadge />, roles: FACILITY_ROLES },
     { route: 'Admin', icon: ShieldCheck, roles: ADMIN_ROLES },
   ],
   [{ route: 'Settings', icon: Settings }],
@@ -37,12 +36,6 @@ const ENTRY_GROUPS = [
 function listEntryGroups(role) {
   const isAllowed = ({ roles }) => !roles || roles.includes(role);
   return ENTRY_GROUPS.map((group) => group.filter(isAllowed)).filter((group) => group.length > 0);
-}
-
-function UnreadBadge() {
-  const { t } = useTranslation();
-  const count = useUnreadCount();
-  return count > 0 ? <Badge label={t('people.more.unreadCount', { count })} /> : null;
 }
 
 export function MoreScreen({ navigation }) {
@@ -57,14 +50,14 @@ export function MoreScreen({ navigation }) {
         <OrganisationSwitcher />
         {listEntryGroups(role).map((group) => (
           <View key={group[0].route} style={surfaces.card}>
-            {group.map(({ route, icon }, index) => (
+            {group.map(({ route, icon, badge }, index) => (
               <Fragment key={route}>
                 {index > 0 && <View style={styles.divider} />}
                 <ListRow
                   icon={icon}
                   title={t(`people.more.titles.${route}`)}
                   subtitle={t(`people.more.descriptions.${route}`)}
-                  trailing={route === 'Notifications' && <UnreadBadge />}
+                  trailing={badge}
                   onPress={() => navigation.navigate(route)}
                   style={styles.entry}
                 />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Avatar } from '../components/Avatar';
@@ -10,6 +9,7 @@ import { ScrollBody } from '../components/ScrollBody';
 import { TextField } from '../components/TextField';
 import { useMembership } from '../hooks/useAccount';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
+import { useEdits } from '../hooks/useEdits';
 import { useErrorToast } from '../hooks/useErrorToast';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useTranslation } from '../hooks/useTranslation';
@@ -24,24 +24,20 @@ export function ProfileScreen({ navigation }) {
   const isOnline = useIsOnline();
   const showError = useErrorToast();
   const update = useUpdateMembership();
-  // Only edited fields are sent, so a concurrent change by an admin to another field survives.
-  const [edits, setEdits] = useState({});
-  const getStoredText = (name) => membership[name] ?? '';
-  const getText = (name) => edits[name] ?? getStoredText(name);
-  const hasChanges = Object.keys(edits).some((name) => edits[name] !== getStoredText(name));
+  const { changes, hasChanges, getValue, setValue } = useEdits(membership);
   const markSaved = useDiscardGuard(hasChanges);
 
   function getFieldProps(name) {
-    const isAsSubmitted = edits[name] === update.variables?.[name];
+    const isAsSubmitted = changes[name] === update.variables?.[name];
     return {
       ...getProfileFieldProps(name, isAsSubmitted ? update.error : null, t),
-      value: getText(name),
-      onChangeText: (text) => setEdits((current) => ({ ...current, [name]: text })),
+      value: getValue(name),
+      onChangeText: (text) => setValue(name, text),
     };
   }
 
   function saveProfile() {
-    update.mutate(edits, {
+    update.mutate(changes, {
       onSuccess() {
         markSaved();
         showToast(t('people.profile.saved'));
@@ -70,7 +66,7 @@ export function ProfileScreen({ navigation }) {
     >
       <ScrollBody>
         <View style={styles.identity}>
-          <Avatar name={getText('displayName').trim() || membership.email} size={84} />
+          <Avatar name={getValue('displayName').trim() || membership.email} size={84} />
           <AppText color={colors.textSecondary} align="center" style={styles.email}>
             {membership.email}
           </AppText>

@@ -6,6 +6,7 @@ import { ScrollBody } from '../components/ScrollBody';
 import { SectionHeader } from '../components/SectionHeader';
 import { LanguageSetting } from '../components/settings/LanguageSetting';
 import { LocationSharingSetting } from '../components/settings/LocationSharingSetting';
+import { NotificationSetting } from '../components/settings/NotificationSetting';
 import { SignOutButton } from '../components/settings/SignOutButton';
 import { useServices } from '../context/ServicesContext';
 import { useMembership } from '../hooks/useAccount';
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }) {
         <SectionHeader title={t('settings.privacy')} />
         <LocationSharingSetting />
         <SectionHeader title={t('settings.preferences')} />
+        <NotificationSetting />
         <RowCard
           icon={House}
           title={t('settings.homeZone.title')}

@@ -24,13 +24,13 @@ const LOWER_FLOORS = [
 
 // Listed back to front, which is the drawing order.
 const DESKS = [
-  { x: 1, y: 6 },
-  { x: 3, y: 6, personColor: avatarColors[0] },
-  { x: 1, y: 9.2, personColor: avatarColors[1] },
-  { x: 3, y: 9.2 },
-  { x: 9.4, y: 5.2 },
+  { x: 0.7, y: 6.2, personColor: avatarColors[0] },
+  { x: 2.7, y: 6.2 },
+  { x: 0.7, y: 9.4, personColor: avatarColors[1] },
+  { x: 2.7, y: 9.4 },
+  { x: 9.8, y: 4.9 },
 ];
-const BOOKED_DESK = { x: 7.6, y: 8.2 };
+const BOOKED_DESK = { x: 8.2, y: 8.4 };
 const BOOKED_POINT = projectPoint(BOOKED_DESK.x + 0.9, BOOKED_DESK.y + 0.7);
 
 function Floors() {
@@ -104,7 +104,7 @@ export function WelcomeIllustration() {
           <Desk key={`${x},${y}`} x={x} y={y} isOccupied={Boolean(personColor)} />
         ))}
         <Desk {...BOOKED_DESK} isOccupied />
-        <Plant x={5.6} y={11} />
+        <Plant x={6} y={11.1} />
         <Marker x={2.3} y={1.9} z={1.4} />
         {DESKS.map(({ x, y, personColor }) => (
           <Marker key={`${x},${y}`} x={x + 0.9} y={y + 0.6} z={0.72} personColor={personColor} />

@@ -1,6 +1,6 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { BrandTile } from '../../components/auth/BrandTile';
@@ -30,6 +30,8 @@ export function WelcomeScreen({ navigation }) {
           style={styles.title}
         >
           {t('auth.welcome.title')}
+          {'\n'}
+          <Text style={styles.accent}>{t('auth.welcome.titleAccent')}</Text>
         </AppText>
         <AppText color={colors.textSecondary} align="center">
           {t('auth.welcome.message')}
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.card, padding: spacing.screen },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
   illustration: { flexGrow: 1, minHeight: 180, marginHorizontal: -spacing.screen },
-  title: { fontSize: 30, lineHeight: 36 },
+  title: { fontSize: 32, lineHeight: 38 },
+  accent: { color: colors.textAccent },
   action: { marginTop: spacing.inset, marginBottom: spacing.control },
 });
