@@ -5,7 +5,11 @@ export const files = {
   async downloadFile(url, headers) {
     const cache = await caches.open(DOWNLOAD_CACHE);
     const matchOptions = { ignoreVary: true };
-    if (!(await cache.match(url, matchOptions))) await cache.add(new Request(url, { headers }));
+    if (!(await cache.match(url, matchOptions))) {
+      const download = await fetch(url, { headers });
+      if (!download.ok) throw new Error(`Download of ${url} returned ${download.status}`);
+      await cache.put(url, download);
+    }
     const response = await cache.match(url, matchOptions);
     return URL.createObjectURL(await response.blob());
   },

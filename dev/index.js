@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
 import { App } from '../App';
 import { API_URL } from '../config';
 import { createFakeCalendar } from './calendar.fake';
@@ -11,6 +12,9 @@ import { createNetwork } from './network.fake';
 import { fakePhotoStorage } from './photoStorage.fake';
 import { createFakePushGateway } from './push.fake';
 import { tokenStorage } from './tokenStorage.fake';
+
+// The bottom sheet calls this method of React Native, which react-native-web has by its old name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 // End-to-end tests share one export of the preview and point it at a server of their own.
 const apiUrl = localStorage.getItem('floorspot.dev.apiUrl') ?? API_URL;

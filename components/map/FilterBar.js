@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import Info from 'lucide-react-native/icons/info';
 import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -5,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslation } from '../../hooks/useTranslation';
+import { applyAlpha, colors } from '../../styles/colors';
 import { spacing, TOUCH_TARGET } from '../../styles/spacing';
 import { MAP_FILTERS } from '../../utils/map/pinState';
 import { Chip } from '../Chip';
@@ -13,6 +15,8 @@ import { TYPE_ICONS } from '../resourceIcons';
 
 export const FILTER_BAR_HEIGHT = TOUCH_TARGET + spacing.control;
 
+const SCRIM_COLORS = [0.96, 0.85, 0].map((alpha) => applyAlpha(colors.mapBackground, alpha));
+const SCRIM_LOCATIONS = [0, 0.75, 1];
 const FILTER_ICONS = { ...TYPE_ICONS, people: Users, faults: TriangleAlert };
 
 /** Search, the filter chips and the legend, over the Map's upper edge. */
@@ -28,6 +32,7 @@ export function FilterBar({ filters, onChange, onSearchPress, onLegendPress }) {
 
   return (
     <View style={styles.bar}>
+      <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.scrim} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -52,5 +57,13 @@ export function FilterBar({ filters, onChange, onSearchPress, onLegendPress }) {
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute', top: spacing.control, left: 0, right: 0 },
+  scrim: {
+    position: 'absolute',
+    top: -spacing.control,
+    bottom: -spacing.control,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
   content: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.card },
 });

@@ -15,6 +15,7 @@ export function FloorContent({
   selection,
   isListShown,
   is3d,
+  hasCameraButtons,
   insets,
 }) {
   const { t } = useTranslation();
@@ -56,7 +57,7 @@ export function FloorContent({
       {...sharedProps}
       {...layoutQuery.data}
       is3d={is3d}
-      hasCameraButtons={!selection.selectedResourceId}
+      hasCameraButtons={hasCameraButtons}
       selectedResourceId={selection.highlightedId}
       focusPoint={selection.focusPoint}
       onPlanPress={selection.clearSelection}

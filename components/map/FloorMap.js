@@ -54,10 +54,10 @@ export function FloorMap({ floor }) {
 
   // "Show on map" needs the plan; a request that opens the sheet works over the list too.
   const isListShown = prefersList && !(focus && !selectedResourceId);
-  const hasFilterBar = isListShown || !selectedResourceId;
+  const isPlanUnderSheet = !isListShown && sheetHeight > 0;
   const insets = {
-    topInset: hasFilterBar ? FILTER_BAR_HEIGHT : 0,
-    bottomInset: Math.max(footerHeight, isListShown ? 0 : sheetHeight - tabBarHeight),
+    topInset: isPlanUnderSheet ? 0 : FILTER_BAR_HEIGHT,
+    bottomInset: Math.max(footerHeight, isPlanUnderSheet ? sheetHeight - tabBarHeight : 0),
   };
 
   function showSheet(name) {
@@ -91,9 +91,10 @@ export function FloorMap({ floor }) {
           selection={selection}
           isListShown={isListShown}
           is3d={view === '3D'}
+          hasCameraButtons={!isPlanUnderSheet}
           insets={insets}
         />
-        {hasFilterBar && (
+        {!isPlanUnderSheet && (
           <FilterBar
             filters={filters}
             onChange={setFilters}

@@ -43,7 +43,10 @@ function AvatarDiscs({ avatars }) {
 
 /** Draws all pins of `scene` with a number of elements that does not depend on their count. */
 export function PinPaths({ scene: { pinPaths, avatars, level } }) {
-  const smallRingWidth = Math.min(level.pinRadius * 0.38, MAX_RING_WIDTH);
+  const smallRingWidth = Math.min(
+    level.pinRadius * (level.hasFreeCounts ? 0.25 : 0.36),
+    MAX_RING_WIDTH,
+  );
   return (
     <>
       <OptionalPath d={pinPaths.halos} fill={planColors.halo} />

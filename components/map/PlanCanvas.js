@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlanImage } from '../../hooks/usePlanImage';
 import { colors } from '../../styles/colors';
@@ -37,13 +37,16 @@ export function PlanCanvas({
   zones,
   resources,
   pins,
-  topInset,
+  topInset = 0,
   bottomInset,
   notice,
   ...viewportProps
 }) {
-  const [viewport, handleLayout] = useViewport(topInset, bottomInset);
   const image = usePlanImage(floor);
+  const hasNotice = Boolean(notice ?? image.problem);
+  const [noticeHeight, setNoticeHeight] = useState(0);
+  const coveredTop = topInset + (hasNotice ? noticeHeight : 0);
+  const [viewport, handleLayout] = useViewport(coveredTop, bottomInset);
   const layout = useMemo(() => analyseLayout(floor, zones, resources), [floor, zones, resources]);
   const drawnPins = useMemo(() => pins ?? createPins({ resources }), [pins, resources]);
 
@@ -59,9 +62,11 @@ export function PlanCanvas({
           {...viewportProps}
         />
       )}
-      <PlanNotices image={image} topInset={topInset}>
-        {notice}
-      </PlanNotices>
+      {hasNotice && (
+        <PlanNotices image={image} top={topInset} onHeightChange={setNoticeHeight}>
+          {notice}
+        </PlanNotices>
+      )}
     </View>
   );
 }

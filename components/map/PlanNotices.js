@@ -6,18 +6,22 @@ import { radii, spacing } from '../../styles/spacing';
 import { Notice } from '../Notice';
 
 /** Shows `children` over the plan's upper edge, or else a problem with the plan's `image`. */
-export function PlanNotices({ image, topInset = 0, children }) {
+export function PlanNotices({ image, top, onHeightChange, children }) {
   const { t } = useTranslation();
-  if (!children && !image.problem) return null;
   return (
-    <View style={[styles.container, { top: topInset + spacing.xs }]}>
-      {children ?? (
-        <Notice
-          icon={ImageOff}
-          message={image.problem === 'slow' ? t('map.plan.slow') : t('map.plan.failed')}
-          action={{ label: t('common.retry'), onPress: image.retry }}
-        />
-      )}
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.container, { top }]}
+    >
+      <View style={styles.backing}>
+        {children ?? (
+          <Notice
+            icon={ImageOff}
+            message={image.problem === 'slow' ? t('map.plan.slow') : t('map.plan.failed')}
+            action={{ label: t('common.retry'), onPress: image.retry }}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -27,7 +31,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.card,
     right: spacing.card,
-    borderRadius: radii.tile,
-    backgroundColor: colors.background,
+    paddingTop: spacing.control,
   },
+  backing: { borderRadius: radii.tile, backgroundColor: colors.background },
 });

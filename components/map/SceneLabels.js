@@ -20,14 +20,20 @@ function BoxedText({ box, style, ...props }) {
   );
 }
 
-function Label({ label: { text, kind, box, isEmpty, isOwn, isLeftAligned }, isPlanLight }) {
+function Label({
+  label: { text, kind, box, isEmpty, isOwn, isLeftAligned, coversDots },
+  isPlanLight,
+}) {
   const { fontSize, letterSpacing } = LABEL_METRICS[kind];
   const kindStyles = {
-    highlight: isOwn ? styles.own : styles.highlight,
+    highlight: isOwn ? styles.own : [styles.highlight, isPlanLight && styles.darkHighlight],
     name: styles.backed,
     count: isEmpty ? styles.emptyCount : styles.count,
     desk: [styles.secondary, isPlanLight ? styles.backed : styles.desk],
-    zone: isPlanLight ? styles.backed : [styles.secondary, isLeftAligned && styles.leftAligned],
+    zone:
+      isPlanLight || coversDots
+        ? styles.backed
+        : [styles.secondary, isLeftAligned && styles.leftAligned],
   };
   return (
     <BoxedText
@@ -72,11 +78,12 @@ const styles = StyleSheet.create({
   },
   initials: { fontFamily: fonts.bold, fontSize: 9 },
   highlight: { color: colors.mapBackground, backgroundColor: colors.text },
+  darkHighlight: { color: colors.text, backgroundColor: colors.mapBackground },
   own: { backgroundColor: colors.primary },
   backed: { color: colors.text, backgroundColor: planColors.labelBackground },
   leftAligned: { textAlign: 'left', borderRadius: 0 },
   secondary: { color: colors.textSecondary },
   desk: { backgroundColor: applyAlpha(planColors.floor, 0.85) },
-  count: { color: colors.mapBackground, backgroundColor: colors.free },
+  count: { color: colors.free, backgroundColor: planColors.countBackground },
   emptyCount: { color: colors.booked, backgroundColor: colors.mapBackground },
 });

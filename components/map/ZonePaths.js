@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 import { wallColors, zoneColors } from './planColors';
 
-function WallLayer({ paths }) {
+function WallLayer({ paths, edgeWidth }) {
   const faces = ['dark', 'light'].flatMap((shade) =>
     Object.entries(paths[shade]).map(([tone, d]) => (
       <Path key={`${tone}-${shade}`} d={d} fill={wallColors[tone][shade]} />
@@ -14,7 +14,7 @@ function WallLayer({ paths }) {
       d={d}
       fill="none"
       stroke={wallColors[tone].edge}
-      strokeWidth={1.4}
+      strokeWidth={edgeWidth}
       strokeLinecap="round"
     />
   ));
@@ -22,14 +22,14 @@ function WallLayer({ paths }) {
 }
 
 /** Draws the zones' floors and, in 3D, the slab and the walls. */
-export function ZonePaths({ scene: { zonePaths, wallLayers } }) {
+export function ZonePaths({ scene: { zonePaths, wallLayers, level } }) {
   return (
     <>
       {Object.entries(zonePaths).map(([tone, d]) => (
         <Path key={tone} d={d} fill={zoneColors[tone]} />
       ))}
       {wallLayers.map((paths, index) => (
-        <WallLayer key={index} paths={paths} />
+        <WallLayer key={index} paths={paths} edgeWidth={level.hasFreeCounts ? 0.6 : 1.4} />
       ))}
     </>
   );

@@ -8,6 +8,7 @@ export const planColors = {
   outline: colors.mapBackground,
   halo: applyAlpha(colors.accent, 0.28),
   stem: applyAlpha(WALL, 0.7),
+  countBackground: '#10382F',
   labelBackground: applyAlpha(colors.mapBackground, 0.78),
 };
 

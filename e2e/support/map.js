@@ -209,9 +209,11 @@ export async function pinchPlan(page, factor) {
       touchPoints: offsets.map((offset) => ({ x: x + width / 2 + offset, y: y + height / 2 })),
     });
 
-  await sendTouch('touchStart', [-PINCH_RADIUS, PINCH_RADIUS]);
-  for (let step = 1; step <= PINCH_STEP_COUNT; step += 1) {
-    const radius = PINCH_RADIUS * (1 + ((factor - 1) * step) / PINCH_STEP_COUNT);
+  // The first two moves only activate the gesture.
+  await sendTouch('touchStart', [-10, 10]);
+  await sendTouch('touchMove', [-15, 15]);
+  for (let step = 0; step <= PINCH_STEP_COUNT; step += 1) {
+    const radius = PINCH_RADIUS * factor ** (step / PINCH_STEP_COUNT);
     await sendTouch('touchMove', [-radius, radius]);
   }
   await sendTouch('touchEnd', []);

@@ -7,7 +7,7 @@ const MAX_LABEL_COUNT = 64;
 
 /**
  * @typedef {object} LabelRequest
- * @property {string} key Requests that share a key are alternatives; at most one is placed.
+ * @property {string} key
  * @property {string} text
  * @property {keyof import('./labelText').LABEL_METRICS} kind
  * @property {(size: {width: number, height: number}) => import('../polygon').Point[]} getPositions
@@ -26,10 +26,9 @@ export function placeLabels(requests, obstacles, area) {
   const labelIndex = createCollisionIndex();
   obstacles.forEach(obstacleIndex.addBox);
 
-  const labels = new Map();
+  const labels = [];
   for (const { getPositions, isRequired, ...label } of requests) {
-    if (labels.size === MAX_LABEL_COUNT) break;
-    if (labels.has(label.key)) continue;
+    if (labels.length === MAX_LABEL_COUNT) break;
 
     const size = measureLabel(label.text, label.kind);
     const boxes = getPositions(size)
@@ -38,9 +37,9 @@ export function placeLabels(requests, obstacles, area) {
     const clearBox = boxes.find((box) => !obstacleIndex.hasCollision(box));
     const box = clearBox ?? (isRequired ? boxes[0] : undefined);
     if (box) {
-      labels.set(label.key, { ...label, box });
+      labels.push({ ...label, box });
       labelIndex.addBox(box);
     }
   }
-  return [...labels.values()];
+  return labels;
 }

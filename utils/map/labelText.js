@@ -4,7 +4,7 @@ export const LABEL_METRICS = {
   name: { fontSize: 11, height: 17, padding: 4, letterSpacing: 0, maxWidth: 130 },
   desk: { fontSize: 10, height: 14, padding: 2, letterSpacing: 0, maxWidth: 90 },
   zone: { fontSize: 10, height: 13, padding: 2, letterSpacing: 0.8, maxWidth: 180 },
-  count: { fontSize: 11, height: 20, padding: 6, letterSpacing: 0, maxWidth: 90 },
+  count: { fontSize: 11.5, height: 22, padding: 6, letterSpacing: 0, maxWidth: 90 },
 };
 
 /** Upper bounds of Montserrat SemiBold's advance widths, in em. */

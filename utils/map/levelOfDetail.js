@@ -2,7 +2,6 @@ const MIN_SPACING_M = 0.6;
 const MAX_SPACING_M = 3;
 const SPACING_PERCENTILE = 0.1;
 const FOCUS_SPACING = 38;
-const MIN_MARKER_SCALE = 5;
 
 /** Ordered by `minSpacing`, the distance in points between neighbouring desks. */
 const LEVELS = [
@@ -10,7 +9,7 @@ const LEVELS = [
   { minSpacing: 18, pinRadius: 7, isSelectable: true },
   { minSpacing: 11, pinRadius: 4.5 },
   { minSpacing: 6, pinRadius: 2.4, hasFreeCounts: true },
-  { minSpacing: 0, pinRadius: 1.3, hasFreeCounts: true },
+  { minSpacing: 0, pinRadius: 1.4, hasFreeCounts: true },
 ];
 
 function getNeighbourDistance(sortedDesks, index) {
@@ -49,7 +48,6 @@ export function getLevelOfDetail(camera, deskSpacingM) {
     isSelectable: false,
     hasDeskLabels: false,
     hasFreeCounts: false,
-    hasIcons: camera.scale >= MIN_MARKER_SCALE,
     ...LEVELS.find((level) => spacing >= level.minSpacing),
   };
 }

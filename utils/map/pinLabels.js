@@ -1,6 +1,6 @@
 import { createBox } from './box';
 import { shortenDeskName } from './labelText';
-import { FAULT_RADIUS, getFaultCentre, HIGHLIGHT_GAP } from './pinPaths';
+import { getFaultMarker, HIGHLIGHT_GAP } from './pinPaths';
 
 const LABEL_GAP = 2;
 
@@ -19,7 +19,10 @@ export function getPinObstacles(placedPins, level, selectedResourceId) {
     if (!level.hasFreeCounts || placedPin.isSelectable) {
       boxes.push(createBox(placedPin, 2 * getOuterRadius(placedPin, selectedResourceId)));
     }
-    if (placedPin.pin.hasFault) boxes.push(createBox(getFaultCentre(placedPin), 2 * FAULT_RADIUS));
+    if (placedPin.pin.hasFault) {
+      const marker = getFaultMarker(placedPin);
+      boxes.push(createBox(marker, 2 * marker.radius));
+    }
   }
   return boxes;
 }

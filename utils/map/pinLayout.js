@@ -2,9 +2,11 @@ import { createBox, isPointInBox } from './box';
 import { createCollisionIndex } from './collisionIndex';
 import { projectPoint } from './projection';
 
-const MARKER_RADII = { room: 13, equipment: 12, avatar: 11.5, desk: 10 };
+const MARKER_RADII = { room: 13, equipment: 12, avatar: 11.5, desk: 7 };
 const MAX_AVATAR_COUNT = 30;
-const MIN_DEMOTED_RADIUS = 3.5;
+/** With more rooms and equipment than this, their icons would hide an overview's free counts. */
+const MAX_OVERVIEW_ICON_COUNT = 16;
+const MIN_DEMOTED_RADIUS = 3;
 const STEM_HEIGHT = 26;
 /** Round markers do not touch at the corners of their boxes, so they collide by a smaller box. */
 const COLLISION_FACTOR = 1.7;
@@ -36,7 +38,7 @@ function createMarker({ pin, x, y }, pitch, level) {
     return { ...marker, appearance: 'icon', y: raisedY, radius: MARKER_RADII[type] };
   }
   if (pin.colleague) return { ...marker, appearance: 'avatar', radius: MARKER_RADII.avatar };
-  const radius = level.isSelectable ? level.pinRadius : MARKER_RADII.desk * 0.7;
+  const radius = Math.max(level.pinRadius, MARKER_RADII.desk);
   return { ...marker, appearance: 'plain', radius };
 }
 
@@ -56,9 +58,11 @@ function getPriority({ resource, isOwn }, selectedResourceId) {
 export function layOutPins({ pins, projection, camera, level, drawnArea, selectedResourceId }) {
   const hasAvatars =
     !level.hasFreeCounts || pins.every((pin) => pin.resource.type !== 'desk' || pin.colleague);
+  const iconCount = pins.filter((pin) => pin.resource.type !== 'desk').length;
+  const hasIcons = !level.hasFreeCounts || iconCount <= MAX_OVERVIEW_ICON_COUNT;
   const isRequired = (pin) => pin.isOwn || pin.resource.id === selectedResourceId;
   const isEligible = (pin) =>
-    pin.resource.type === 'desk' ? hasAvatars && pin.colleague !== null : level.hasIcons;
+    pin.resource.type === 'desk' ? hasAvatars && pin.colleague !== null : hasIcons;
 
   const plainPins = [];
   const candidates = [];

@@ -8,15 +8,17 @@ import {
   placeShape,
 } from './svgPath';
 
-export const FAULT_RADIUS = 8;
 export const HIGHLIGHT_GAP = 5;
 const HALO_GAP = 14;
-const FAULT_SHAPE = createCircleShape(FAULT_RADIUS);
+const MAX_DOT_RADIUS = 4;
+const FAULT_BADGE = { radius: 8, shape: createCircleShape(8), glyph: FAULT_GLYPH };
+const FAULT_TRIANGLE = { radius: 5, shape: 'm0-5.5l5.5 9.5h-11z', glyph: null };
 
-/** The fault marker sits on the pin's upper right edge. */
-export function getFaultCentre({ x, y, radius }) {
-  const offset = radius * 0.7 + 4;
-  return { x: x + offset, y: y - offset };
+/** The fault marker sits on the pin's upper right edge. On a dot it is a small triangle. */
+export function getFaultMarker({ x, y, radius }) {
+  const marker = radius > MAX_DOT_RADIUS ? FAULT_BADGE : FAULT_TRIANGLE;
+  const offset = radius * 0.7 + marker.radius / 2;
+  return { ...marker, x: x + offset, y: y - offset };
 }
 
 function createBodyPaths(placedPins) {
@@ -57,7 +59,8 @@ export function createPinPaths(placedPins, level, selectedResourceId) {
   const largePins = placedPins.filter(({ radius }) => radius > level.pinRadius);
   const selectedPins = placedPins.filter(({ pin }) => pin.resource.id === selectedResourceId);
   const ownPins = placedPins.filter(({ pin }) => pin.isOwn);
-  const faultCentres = placedPins.filter(({ pin }) => pin.hasFault).map(getFaultCentre);
+  const faultMarkers = placedPins.filter(({ pin }) => pin.hasFault).map(getFaultMarker);
+  const faultBadges = faultMarkers.filter(({ glyph }) => glyph);
   const raisedPins = largePins.filter(({ y, groundY }) => y < groundY);
   return {
     small: createBodyPaths(smallPins),
@@ -71,7 +74,7 @@ export function createPinPaths(placedPins, level, selectedResourceId) {
     halos: createRingPath([...new Set([...selectedPins, ...ownPins])], HALO_GAP),
     ownRings: createRingPath(ownPins, HIGHLIGHT_GAP),
     selectionRing: createRingPath(selectedPins, HIGHLIGHT_GAP),
-    faults: joinPaths(faultCentres, (centre) => placeShape(FAULT_SHAPE, centre)),
-    faultGlyphs: joinPaths(faultCentres, (centre) => placeShape(FAULT_GLYPH, centre)),
+    faults: joinPaths(faultMarkers, (marker) => placeShape(marker.shape, marker)),
+    faultGlyphs: joinPaths(faultBadges, (marker) => placeShape(marker.glyph, marker)),
   };
 }

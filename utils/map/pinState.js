@@ -74,7 +74,8 @@ export function filterPins(pins, filters, selectedResourceId) {
     if (pin.resource.id === selectedResourceId) {
       visiblePins.push(pin);
     } else if (colleague || hasFault || filters.includes(pin.resource.type)) {
-      visiblePins.push({ ...pin, colleague, hasFault });
+      const isUnchanged = colleague === pin.colleague && hasFault === pin.hasFault;
+      visiblePins.push(isUnchanged ? pin : { ...pin, colleague, hasFault });
     }
   }
   return visiblePins;

@@ -1,12 +1,12 @@
-import { getBounds } from '../polygon';
 import { expandBox, isPointInBox } from './box';
+import { createFreeCountRequests } from './freeCounts';
 import { placeLabels } from './labelPlacement';
 import { getLevelOfDetail, measureDeskSpacing } from './levelOfDetail';
 import { createPinLabelRequests, getPinObstacles } from './pinLabels';
 import { layOutPins } from './pinLayout';
 import { createPinPaths } from './pinPaths';
-import { createProjection, projectPolygon } from './projection';
-import { createFreeCountRequests, createZoneNameRequests, groupDesks } from './zoneLabels';
+import { createProjection } from './projection';
+import { createZoneNameRequests } from './zoneLabels';
 import { createWallLayers, createZonePaths, findRoomZones, layOutZones } from './zoneLayout';
 
 const LABEL_MARGIN = 2;
@@ -27,7 +27,7 @@ function getVisibleArea({ width, height, topInset, bottomInset }) {
 }
 
 function createLabels(context, placedPins, placedZones) {
-  const { floor, pins, camera, projection, viewport, level, selectedResourceId, texts } = context;
+  const { viewport, level, selectedResourceId } = context;
   const area = expandBox(getVisibleArea(viewport), -LABEL_MARGIN);
   const pinArea = expandBox(area, PIN_MARGIN);
   const nearPins = placedPins.filter(
@@ -35,10 +35,6 @@ function createLabels(context, placedPins, placedZones) {
       (!level.hasFreeCounts || placedPin.isSelectable || placedPin.pin.hasFault) &&
       isPointInBox(placedPin, pinArea),
   );
-  const deskGroups = (level.hasFreeCounts ? groupDesks(pins, floor) : []).map((group) => ({
-    ...group,
-    bounds: getBounds(projectPolygon(projection, group.corners)),
-  }));
 
   const pinRequests = createPinLabelRequests({
     ...context,
@@ -46,9 +42,9 @@ function createLabels(context, placedPins, placedZones) {
   });
   const requests = [
     ...pinRequests.highlights,
-    ...createFreeCountRequests(deskGroups, texts),
+    ...(level.hasFreeCounts ? createFreeCountRequests(context, area) : []),
     ...pinRequests.names,
-    ...createZoneNameRequests(placedZones, area, camera.pitch > 0),
+    ...createZoneNameRequests(context, placedZones, area),
     ...pinRequests.desks,
   ];
   const obstacles = [
@@ -87,7 +83,7 @@ export function buildScene({ layout, overscan = 0, coveredBoxes = [], ...options
     placedPins,
     avatars: placedPins.filter(({ appearance }) => appearance === 'avatar'),
     zonePaths: createZonePaths(placedZones),
-    wallLayers: createWallLayers({ ...context, placedZones }),
+    wallLayers: createWallLayers(context, placedZones),
     pinPaths: createPinPaths(placedPins, level, selectedResourceId),
     labels: createLabels(context, placedPins, placedZones),
   };

@@ -40,21 +40,21 @@ export function createZonePaths(placedZones) {
   return paths;
 }
 
-/** Returns wall paths in drawing order: the slab's visible sides, then the zones' walls. */
-export function createWallLayers({ floor, placedZones, projection, camera }) {
-  if (camera.pitch === 0) return [];
-
+function createSlabLayer({ floor, projection, camera }) {
   const thickness = SLAB_THICKNESS * Math.sin(camera.pitch);
   const corners = getBoxCorners({ left: 0, top: 0, right: floor.widthM, bottom: floor.heightM });
-  const underside = projectPolygon(projection, corners).map(({ x, y }) => ({
-    x,
-    y: y + thickness,
-  }));
-  const slabSides = createWalls(underside, thickness, 'slab').filter((wall) => wall.isFacingViewer);
+  const outline = projectPolygon(projection, corners);
+  const underside = outline.map(({ x, y }) => ({ x, y: y + thickness }));
+  const sides = createWalls(underside, thickness, 'slab').filter((wall) => wall.isFacingViewer);
+  return { ...createWallPaths(sides), edges: { slab: createPolygonPath(outline) } };
+}
 
-  const zoneWalls = placedZones.flatMap(({ outline, tone, isRoom }) => {
+/** Returns wall paths in drawing order: the slab, then the zones' walls. 2D has neither. */
+export function createWallLayers(context, placedZones) {
+  if (context.camera.pitch === 0) return [];
+  const walls = placedZones.flatMap(({ outline, tone, isRoom }) => {
     const heightM = isRoom ? ROOM_WALL_HEIGHT_M : LOW_WALL_HEIGHT_M;
-    return createWalls(outline, heightM * projection.rise, tone);
+    return createWalls(outline, heightM * context.projection.rise, tone);
   });
-  return [slabSides, ...sortWallsIntoLayers(zoneWalls)].map(createWallPaths);
+  return [createSlabLayer(context), ...sortWallsIntoLayers(walls).map(createWallPaths)];
 }
