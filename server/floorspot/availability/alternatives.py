@@ -3,23 +3,40 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
-from floorspot.availability.ranking import (
-    build_squared_distance,
-    is_free,
-    load_results,
-    select_resource_ids,
-)
+from floorspot.availability.results import load_results
 from floorspot.availability.schemas import SearchResult
 from floorspot.bookings.intervals import Interval
-from floorspot.bookings.proximity import Origin, build_floor_distance
+from floorspot.bookings.occupancy import IS_FREE, IS_OF_TYPE, build_range_parameters
+from floorspot.bookings.proximity import IS_OTHER_BUILDING, LEVEL_DISTANCE, SQUARED_DISTANCE, Origin
+from floorspot.floors.models import FloorRow
 from floorspot.resources.located import get_located_resource
 from floorspot.resources.models import ResourceRow
 
 MAX_ALTERNATIVE_COUNT = 3
+
+_SELECT_ALTERNATIVE_IDS = (
+    select(col(ResourceRow.id))
+    .join(FloorRow)
+    .where(
+        IS_OF_TYPE,
+        IS_FREE,
+        col(ResourceRow.id) != bindparam("id"),
+        col(ResourceRow.equipment_type).is_not_distinct_from(bindparam("equipment_type")),
+    )
+    .order_by(
+        IS_OTHER_BUILDING,
+        col(ResourceRow.capacity) < bindparam("capacity"),
+        *LEVEL_DISTANCE,
+        SQUARED_DISTANCE,
+        col(ResourceRow.name),
+    )
+    .limit(MAX_ALTERNATIVE_COUNT)
+)
 
 
 async def list_alternatives(
@@ -30,28 +47,18 @@ async def list_alternatives(
     origin = Origin(
         resource.building_id, resource.floor_id, resource.floor_level, resource.x, resource.y
     )
-    is_other_building, *level_distance = build_floor_distance(origin)
-    statement = (
-        select_resource_ids(member.org_id, resource.type)
-        .where(
-            col(ResourceRow.id) != resource.id,
-            col(ResourceRow.equipment_type).is_not_distinct_from(resource.equipment_type),
-            is_free(member.org_id, interval, now),
-        )
-        .order_by(
-            is_other_building,
-            col(ResourceRow.capacity) < resource.capacity,
-            *level_distance,
-            build_squared_distance(origin),
-            col(ResourceRow.name),
-        )
-        .limit(MAX_ALTERNATIVE_COUNT)
-    )
+    parameters = {
+        **build_range_parameters(member.org_id, interval, now, resource.type),
+        **origin.to_parameters(),
+        "id": resource.id,
+        "equipment_type": resource.equipment_type,
+        "capacity": resource.capacity,
+    }
     connection = await session.connection()
     return await load_results(
         session,
         member,
-        dict.fromkeys(await connection.scalars(statement), True),
+        dict.fromkeys(await connection.scalars(_SELECT_ALTERNATIVE_IDS, parameters), True),
         interval=interval,
         origin=origin,
         preferred_attributes=resource.attributes,

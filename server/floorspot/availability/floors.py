@@ -1,117 +1,139 @@
 """What the Map shows on top of a floor's layout."""
 
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select, text
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Select,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    cast,
+    func,
+    select,
+    text,
+)
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
-from floorspot.availability.ranking import is_free
-from floorspot.availability.schemas import FloorAvailability, FloorFreeCount
+from floorspot.availability.schemas import FloorFreeCount
 from floorspot.bookings.intervals import Interval, get_day_interval, get_local_date
 from floorspot.bookings.models import BookingRow
-from floorspot.bookings.predicates import is_active, overlaps
+from floorspot.bookings.occupancy import (
+    IS_ACTIVE_IN_RANGE,
+    IS_FREE_OF_ANY_TYPE,
+    build_range_parameters,
+)
 from floorspot.errors import NotFoundError
 from floorspot.faults.models import UNRESOLVED_STATUSES_SQL, FaultRow
 from floorspot.floors.models import FloorRow
 from floorspot.organisations.models import MembershipRow
 from floorspot.resources.models import ResourceRow, ResourceType
 
-_IS_FLOOR_OF_ORGANISATION = (col(FloorRow.org_id) == bindparam("org_id")) & col(
-    FloorRow.deleted_at
-).is_(None)
 
-# A floor without faults yields one row of NULLs; an unknown floor yields none.
-_SELECT_FLOOR_FAULTS = (
+def _format_instant(instant: SQLColumnExpression[datetime]) -> ColumnElement[str]:
+    return func.to_char(func.timezone("UTC", instant), 'YYYY-MM-DD"T"HH24:MI:SS"Z"')
+
+
+def _aggregate_as_json(rows: Select[Any]) -> ColumnElement[Any]:
+    """Return a JSON array with an object for each row, keyed by the column labels."""
+    array = select(func.array_agg(rows.subquery().table_valued())).scalar_subquery()
+    return func.coalesce(func.array_to_json(array), text("'[]'"))
+
+
+_IS_OWN_FLOOR = (col(FloorRow.org_id) == bindparam("org_id")) & col(FloorRow.deleted_at).is_(None)
+
+_BOOKINGS = (
+    select(
+        col(BookingRow.resource_id).label("resourceId"),
+        _format_instant(col(BookingRow.start)).label("start"),
+        _format_instant(col(BookingRow.end)).label("end"),
+        col(BookingRow.resource_type),
+        col(BookingRow.membership_id),
+    )
+    .where(col(BookingRow.floor_id) == bindparam("floor_id"), IS_ACTIVE_IN_RANGE)
+    .order_by(col(BookingRow.start), col(BookingRow.resource_id))
+    .cte("day_bookings")
+)
+_SELECT_BUSY = select(_BOOKINGS.c.resourceId, _BOOKINGS.c.start, _BOOKINGS.c.end)
+_SELECT_COLLEAGUES = (
+    _SELECT_BUSY.add_columns(
+        col(MembershipRow.id).label("membershipId"),
+        col(MembershipRow.display_name).label("displayName"),
+    )
+    .join(MembershipRow, col(MembershipRow.id) == _BOOKINGS.c.membership_id)
+    .where(
+        col(MembershipRow.share_location),
+        _BOOKINGS.c.resource_type == ResourceType.DESK,
+        bindparam("date", type_=Date) >= bindparam("today", type_=Date),
+    )
+    .order_by(_BOOKINGS.c.start)
+)
+_SELECT_FAULTS: Select[Any] = (
     select(
         col(FaultRow.id),
-        col(FaultRow.resource_id),
+        col(FaultRow.resource_id).label("resourceId"),
         col(FaultRow.category),
         col(FaultRow.description),
         col(FaultRow.status),
     )
-    .select_from(FloorRow)
-    .outerjoin(
-        FaultRow, (col(FaultRow.floor_id) == col(FloorRow.id)) & text(UNRESOLVED_STATUSES_SQL)
-    )
-    .where(col(FloorRow.id) == bindparam("floor_id"), _IS_FLOOR_OF_ORGANISATION)
+    .where(col(FaultRow.floor_id) == bindparam("floor_id"), text(UNRESOLVED_STATUSES_SQL))
     .order_by(col(FaultRow.created_at))
 )
-# The holder's columns are NULL unless the resource is a desk and the holder shares its location.
-_SELECT_BUSY = (
+_AVAILABILITY = (
     select(
-        col(BookingRow.resource_id),
-        col(BookingRow.start),
-        col(BookingRow.end),
-        col(MembershipRow.id),
-        col(MembershipRow.display_name),
+        cast(bindparam("date", type_=Date), Date).label("date"),
+        _format_instant(cast(bindparam("range_start"), DateTime(timezone=True))).label("dayStart"),
+        _format_instant(cast(bindparam("range_end"), DateTime(timezone=True))).label("dayEnd"),
+        _aggregate_as_json(_SELECT_BUSY).label("busy"),
+        _aggregate_as_json(_SELECT_COLLEAGUES).label("colleagues"),
+        _aggregate_as_json(_SELECT_FAULTS).label("faults"),
     )
-    .outerjoin(
-        MembershipRow,
-        (col(MembershipRow.id) == col(BookingRow.membership_id))
-        & col(MembershipRow.share_location)
-        & (col(BookingRow.resource_type) == ResourceType.DESK),
-    )
-    .where(
-        col(BookingRow.floor_id) == bindparam("floor_id"),
-        is_active(bindparam("now")),
-        overlaps(bindparam("day_start"), bindparam("day_end")),
-    )
-    .order_by(col(BookingRow.start), col(BookingRow.resource_id))
+    .where(col(FloorRow.id) == bindparam("floor_id"), _IS_OWN_FLOOR)
+    .subquery()
+)
+_SELECT_AVAILABILITY_JSON = select(cast(func.row_to_json(_AVAILABILITY.table_valued()), Text))
+
+_SELECT_FREE_COUNTS = (
+    select(col(FloorRow.id), func.count(col(ResourceRow.id)))
+    .outerjoin(ResourceRow, (col(ResourceRow.floor_id) == col(FloorRow.id)) & IS_FREE_OF_ANY_TYPE)
+    .where(_IS_OWN_FLOOR)
+    .group_by(col(FloorRow.id))
 )
 
 
-async def get_floor_availability(
+async def load_availability_json(
     session: AsyncSession, member: Member, floor_id: UUID, local_date: date | None, now: datetime
-) -> FloorAvailability:
+) -> str:
+    """Return a `FloorAvailability` as JSON.
+
+    PostgreSQL writes it, because this is the most frequent read and has hundreds of intervals.
+    """
     today = get_local_date(now, member.timezone)
-    local_date = local_date or today
-    day = get_day_interval(local_date, member.timezone)
-
+    day = get_day_interval(local_date or today, member.timezone)
+    parameters = {
+        **build_range_parameters(member.org_id, day, now),
+        "floor_id": floor_id,
+        "date": local_date or today,
+        "today": today,
+    }
     connection = await session.connection()
-    parameters = {"floor_id": floor_id, "org_id": member.org_id}
-    fault_rows = (await connection.execute(_SELECT_FLOOR_FAULTS, parameters)).all()
-    if not fault_rows:
+    content = await connection.scalar(_SELECT_AVAILABILITY_JSON, parameters)
+    if content is None:
         raise NotFoundError(f"Floor {floor_id} does not exist.")
-    busy_rows = await connection.execute(
-        _SELECT_BUSY, {"floor_id": floor_id, "now": now, "day_start": day.start, "day_end": day.end}
-    )
-
-    busy, colleagues = [], []
-    for resource_id, start, end, membership_id, display_name in busy_rows.all():
-        interval = {"resourceId": resource_id, "start": start, "end": end}
-        busy.append(interval)
-        if membership_id is not None and local_date >= today:
-            colleagues.append(
-                {**interval, "membershipId": membership_id, "displayName": display_name}
-            )
-    return FloorAvailability.model_validate(
-        {
-            "date": local_date,
-            "dayStart": day.start,
-            "dayEnd": day.end,
-            "busy": busy,
-            "colleagues": colleagues,
-            "faults": [row._asdict() for row in fault_rows if row.id is not None],
-        }
-    )
+    return content
 
 
 async def count_free_resources(
     session: AsyncSession, member: Member, interval: Interval, now: datetime
 ) -> list[FloorFreeCount]:
     """Return, for every floor, how many resources can be booked for the whole of `interval`."""
-    is_free_on_floor = (col(ResourceRow.floor_id) == col(FloorRow.id)) & is_free(
-        member.org_id, interval, now
-    )
-    statement = (
-        select(col(FloorRow.id), func.count(col(ResourceRow.id)))
-        .outerjoin(ResourceRow, is_free_on_floor)
-        .where(_IS_FLOOR_OF_ORGANISATION)
-        .group_by(col(FloorRow.id))
-    )
     connection = await session.connection()
-    rows = await connection.execute(statement, {"org_id": member.org_id})
+    parameters = build_range_parameters(member.org_id, interval, now)
+    rows = await connection.execute(_SELECT_FREE_COUNTS, parameters)
     return [FloorFreeCount(floor_id=floor_id, free_count=count) for floor_id, count in rows]

@@ -1,90 +1,121 @@
-"""The SQL expressions and the result format that search and alternatives share."""
+"""Filters, orders and pages the resources of a search."""
 
-from collections.abc import Mapping, Sequence
-from datetime import datetime
-from math import dist
-from typing import Any
+from collections.abc import Mapping
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from pydantic import FiniteFloat, TypeAdapter
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    Text,
+    all_,
+    bindparam,
+    cast,
+    false,
+    func,
+    select,
+    true,
+    tuple_,
+)
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from floorspot.auth.identity import Member
-from floorspot.availability.schemas import SearchResult
-from floorspot.bookings.intervals import Interval, get_day_interval, get_local_date
-from floorspot.bookings.models import BookingRow
-from floorspot.bookings.occupancy import load_busy_intervals
-from floorspot.bookings.predicates import ACCEPTS_BOOKINGS, is_active, overlaps
-from floorspot.bookings.proximity import Origin
-from floorspot.bookings.schemas import TimeRange
+from floorspot.availability.schemas import Mood, SearchQuery
+from floorspot.bookings.occupancy import IS_FREE, IS_OF_TYPE
+from floorspot.bookings.proximity import IS_OTHER_BUILDING, LEVEL_DISTANCE, SQUARED_DISTANCE
 from floorspot.floors.models import FloorRow
-from floorspot.resources.located import load_located_resources
-from floorspot.resources.models import ResourceRow, ResourceType
-from floorspot.resources.schemas import LocatedResource
+from floorspot.pagination import CursorInteger, CursorText, decode_cursor, split_page
+from floorspot.resources.models import ResourceRow
+
+ATTRIBUTES_BY_MOOD = {
+    Mood.FOCUS: ("quiet", "screen"),
+    Mood.COLLABORATE: ("whiteboard", "screen"),
+    Mood.CALL: ("video", "quiet"),
+}
+
+_EQUIPMENT_TYPE = bindparam("equipment_type", type_=Text)
+SELECT_MATCHING_IDS: Select[Any] = select(col(ResourceRow.id)).where(
+    IS_OF_TYPE,
+    col(ResourceRow.capacity) >= bindparam("min_capacity"),
+    (_EQUIPMENT_TYPE == "") | (col(ResourceRow.equipment_type) == _EQUIPMENT_TYPE),
+)
+"""The resources that pass the filters, free or not. See `build_filter_parameters`."""
+
+# A cursor holds the values of the sort keys in `_build_statement`.
+_CURSOR_ADAPTER = TypeAdapter(
+    tuple[bool, CursorInteger, bool, CursorInteger, bool, FiniteFloat, CursorText, UUID]
+)
 
 
-def select_resource_ids(org_id: UUID, resource_type: ResourceType) -> Select[Any]:
-    """Return the organisation's resources of `resource_type`, joined to their floors."""
-    return (
-        select(col(ResourceRow.id))
-        .join(FloorRow, col(FloorRow.id) == ResourceRow.floor_id)
-        .where(
-            col(ResourceRow.org_id) == org_id,
-            col(ResourceRow.type) == resource_type,
-            col(ResourceRow.deleted_at).is_(None),
-        )
+class RankedPage(NamedTuple):
+    is_free_by_id: dict[UUID, bool]
+    next_cursor: str | None
+    total_count: int
+    free_count: int
+
+
+def build_filter_parameters(query: SearchQuery) -> dict[str, object]:
+    return {"min_capacity": query.min_capacity, "equipment_type": query.equipment_type or ""}
+
+
+async def rank_resources(
+    session: AsyncSession, query: SearchQuery, parameters: Mapping[str, object]
+) -> RankedPage:
+    """`parameters` holds the values of the range, the origin and the filters."""
+    first_attribute, second_attribute = ATTRIBUTES_BY_MOOD[query.mood] if query.mood else ("", "")
+    last_key = decode_cursor(query.cursor, _CURSOR_ADAPTER) if query.cursor is not None else ()
+    connection = await session.connection()
+    result = await connection.execute(
+        _build_statement(query.include_busy, has_cursor=bool(last_key)),
+        {
+            **parameters,
+            **{f"last_key_{index}": value for index, value in enumerate(last_key)},
+            "first_attribute": first_attribute,
+            "second_attribute": second_attribute,
+            "row_limit": query.limit + 1,
+        },
     )
+    rows, next_cursor = split_page(result.all(), query.limit, lambda row: row[2:])
+    total_count, free_count = rows[0][:2] if rows else (0, 0)
+    is_free_by_id = {row.id: not row.is_unavailable for row in rows}
+    return RankedPage(is_free_by_id, next_cursor, total_count, free_count)
 
 
-def is_free(org_id: UUID, interval: Interval, now: datetime) -> ColumnElement[bool]:
-    """Match a resource that can be booked for the whole of `interval`.
-
-    The subquery is uncorrelated, so PostgreSQL runs it once and hashes the result.
-    """
-    busy_resource_ids = select(col(BookingRow.resource_id)).where(
-        col(BookingRow.org_id) == org_id, is_active(now), overlaps(*interval)
-    )
-    return ACCEPTS_BOOKINGS & col(ResourceRow.id).not_in(busy_resource_ids)
-
-
-def build_squared_distance(origin: Origin) -> ColumnElement[float]:
-    offset_x, offset_y = col(ResourceRow.x) - origin.x, col(ResourceRow.y) - origin.y
-    return offset_x * offset_x + offset_y * offset_y
-
-
-async def load_results(
-    session: AsyncSession,
-    member: Member,
-    is_free_by_id: Mapping[UUID, bool],
-    *,
-    interval: Interval,
-    origin: Origin,
-    preferred_attributes: Sequence[str],
-    now: datetime,
-) -> list[SearchResult]:
-    """Return a result for each resource in `is_free_by_id`, in that order."""
-    if not is_free_by_id:
-        return []
-    day = get_day_interval(get_local_date(interval.start, member.timezone), member.timezone)
-    window = Interval(day.start, max(day.end, interval.end))
-    resources = await load_located_resources(session, member.org_id, is_free_by_id)
-    busy = await load_busy_intervals(session, is_free_by_id, window, now)
-    return [
-        SearchResult(
-            resource=resource,
-            is_free=is_free_by_id[resource.id],
-            matched_attributes=[
-                attribute for attribute in preferred_attributes if attribute in resource.attributes
-            ],
-            distance_m=_measure_distance(origin, resource),
-            busy=[TimeRange(start=start, end=end) for start, end in busy[resource.id]],
+@cache
+def _build_statement(include_busy: bool, *, has_cursor: bool) -> Select[Any]:
+    """Each row holds the total count, the free count, then the ascending sort keys."""
+    matches = SELECT_MATCHING_IDS.join(FloorRow)
+    ranked = (
+        (matches if include_busy else matches.where(IS_FREE))
+        .with_only_columns(
+            (~IS_FREE if include_busy else false()).label("is_unavailable"),
+            _count_if_missing("first_attribute") + _count_if_missing("second_attribute"),
+            IS_OTHER_BUILDING,
+            *LEVEL_DISTANCE,
+            SQUARED_DISTANCE,
+            col(ResourceRow.name),
+            col(ResourceRow.id),
         )
-        for resource in (resources[resource_id] for resource_id in is_free_by_id)
+        .cte("ranked")
+    )
+    counts = select(func.count(), func.count().filter(~ranked.c.is_unavailable)).subquery()
+    statement = (
+        select(*counts.c, *ranked.c)
+        .join_from(counts, ranked, true())
+        .order_by(*ranked.c)
+        .limit(bindparam("row_limit"))
+    )
+    if not has_cursor:
+        return statement
+    last_key = [
+        bindparam(f"last_key_{index}", type_=key.type) for index, key in enumerate(ranked.c)
     ]
+    return statement.where(tuple_(*ranked.c) > tuple_(*last_key))
 
 
-def _measure_distance(origin: Origin, resource: LocatedResource) -> float | None:
-    if resource.floor_id != origin.floor_id:
-        return None
-    return round(dist((origin.x, origin.y), (resource.x, resource.y)), 1)
+def _count_if_missing(parameter_name: str) -> ColumnElement[int]:
+    attribute = bindparam(parameter_name, type_=Text)
+    return cast(attribute != all_(col(ResourceRow.attributes)), Integer)

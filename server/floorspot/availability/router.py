@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from floorspot.auth.dependencies import CurrentMember
 from floorspot.availability import alternatives, floors, search
@@ -20,16 +20,17 @@ from floorspot.schemas import LocalDate
 router = APIRouter(tags=["availability"])
 
 
-@router.get("/floors/{floor_id}/availability")
+@router.get("/floors/{floor_id}/availability", response_model=FloorAvailability)
 async def get_floor_availability(
     floor_id: UUID,
     session: SessionDep,
     member: CurrentMember,
     now: Now,
     date: LocalDate | None = None,
-) -> FloorAvailability:
+) -> Response:
     """`date` is a day in the organisation's timezone and defaults to today."""
-    return await floors.get_floor_availability(session, member, floor_id, date, now)
+    content = await floors.load_availability_json(session, member, floor_id, date, now)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/availability/free-counts")

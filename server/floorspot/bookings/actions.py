@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
@@ -17,7 +17,7 @@ from floorspot.bookings.locking import lock_and_expire_bookings, lock_member, lo
 from floorspot.bookings.models import BookingRow, BookingState
 from floorspot.bookings.publishing import (
     publish_busy_interval,
-    publish_freed_interval,
+    publish_freed_intervals,
     publish_holder_change,
 )
 from floorspot.bookings.schemas import Booking
@@ -26,6 +26,11 @@ from floorspot.bookings.time_rules import EXTENSION, validate_duration
 from floorspot.errors import NotFoundError
 from floorspot.resources.models import ResourceType
 from floorspot.resources.schemas import LocatedResource
+
+_SELECT_RESOURCE_ID = select(col(BookingRow.resource_id)).where(
+    col(BookingRow.id) == bindparam("booking_id"),
+    col(BookingRow.membership_id) == bindparam("membership_id"),
+)
 
 
 class _LockedRows(NamedTuple):
@@ -48,7 +53,7 @@ async def release_booking(
 ) -> Booking:
     _, booking, resources = await _lock_own_booking(session, member, booking_id, now)
     lifecycle.release(booking, now)
-    await publish_freed_interval(session, booking)
+    await publish_freed_intervals(session, [booking])
     return build_booking(booking, resources[booking.resource_id], now)
 
 
@@ -82,7 +87,7 @@ async def switch_desk(
     is_checked_in = booking.state == BookingState.CHECKED_IN
     lifecycle.release(booking, now)
     await session.flush()
-    await publish_freed_interval(session, booking)
+    await publish_freed_intervals(session, [booking])
     return await add_booking(
         session, member, resources[desk_id], remaining, now, is_checked_in=is_checked_in
     )
@@ -96,10 +101,9 @@ async def _lock_own_booking(
     *other_resource_ids: UUID,
 ) -> _LockedRows:
     member = await lock_member(session, member)
-    statement = select(col(BookingRow.resource_id)).where(
-        col(BookingRow.id) == booking_id, col(BookingRow.membership_id) == member.id
-    )
-    resource_id = (await session.exec(statement)).first()
+    connection = await session.connection()
+    parameters = {"booking_id": booking_id, "membership_id": member.id}
+    resource_id = await connection.scalar(_SELECT_RESOURCE_ID, parameters)
     if resource_id is None:
         raise NotFoundError(f"The member has no booking {booking_id}.")
     resource_ids = {resource_id, *other_resource_ids}

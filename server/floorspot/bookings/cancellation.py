@@ -16,7 +16,7 @@ from floorspot.bookings import lifecycle
 from floorspot.bookings.expiry import NamedBooking, expire_overdue, select_for_update
 from floorspot.bookings.models import BookingRow
 from floorspot.bookings.predicates import IS_HOLDING, is_active
-from floorspot.bookings.publishing import notify_holder, publish_freed_interval
+from floorspot.bookings.publishing import notify_holder, publish_freed_intervals
 from floorspot.notifications.models import NotificationKind
 
 
@@ -63,7 +63,7 @@ async def _end_bookings(
     bookings = await _lock_active_bookings(session, condition, now)
     for booking, _ in bookings:
         lifecycle.release(booking, now)
-        await publish_freed_interval(session, booking)
+    await publish_freed_intervals(session, [booking for booking, _ in bookings])
     return bookings
 
 

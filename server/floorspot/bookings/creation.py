@@ -1,7 +1,6 @@
 """Creates bookings."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -28,16 +27,9 @@ async def create_booking(
     validate_start(interval.start, member, now)
     validate_duration(interval.duration)
     member = await lock_member(session, member)
-    resource = await lock_resource_for_booking(session, member, request.resource_id, now)
-    return await add_booking(session, member, resource, interval, now)
-
-
-async def lock_resource_for_booking(
-    session: AsyncSession, locked_member: Member, resource_id: UUID, now: datetime
-) -> LocatedResource:
-    resources = await lock_resources(session, locked_member.org_id, [resource_id])
-    await lock_and_expire_bookings(session, locked_member.id, [resource_id], now)
-    return resources[resource_id]
+    resources = await lock_resources(session, member.org_id, [request.resource_id])
+    await lock_and_expire_bookings(session, member.id, [request.resource_id], now)
+    return await add_booking(session, member, resources[request.resource_id], interval, now)
 
 
 async def add_booking(

@@ -11,7 +11,7 @@ from sqlmodel.sql.expression import Select
 from floorspot.bookings import lifecycle
 from floorspot.bookings.models import BookingRow, BookingState
 from floorspot.bookings.predicates import is_overdue
-from floorspot.bookings.publishing import notify_holder, publish_freed_interval
+from floorspot.bookings.publishing import notify_holder, publish_freed_intervals
 from floorspot.notifications.models import NotificationKind
 from floorspot.resources.models import ResourceRow
 
@@ -39,15 +39,21 @@ async def expire_overdue(
     session: AsyncSession, locked_bookings: Sequence[NamedBooking], now: datetime
 ) -> None:
     """Store and publish the due transition of each booking in `locked_bookings` that has one."""
-    for booking, resource_name in locked_bookings:
-        if lifecycle.get_effective_state(booking, now) == booking.state:
-            continue
+    overdue = [
+        (booking, resource_name)
+        for booking, resource_name in locked_bookings
+        if lifecycle.get_effective_state(booking, now) != booking.state
+    ]
+    if not overdue:
+        return
+    for booking, _ in overdue:
         lifecycle.expire(booking, now)
-        await publish_freed_interval(session, booking)
+    await session.flush()
+    await publish_freed_intervals(session, [booking for booking, _ in overdue])
+    for booking, resource_name in overdue:
         if booking.state == BookingState.AUTO_RELEASED:
             kind = NotificationKind.BOOKING_AUTO_RELEASED
             await notify_holder(session, booking, kind, resource_name, now)
-    await session.flush()
 
 
 async def expire_bookings(session: AsyncSession, now: datetime) -> None:

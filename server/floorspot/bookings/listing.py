@@ -15,15 +15,24 @@ from floorspot.bookings.models import BookingRow
 from floorspot.bookings.predicates import is_active
 from floorspot.bookings.schemas import Booking, BookingScope
 from floorspot.pagination import Page, decode_cursor, split_page
-from floorspot.resources.located import load_located_resources
+from floorspot.resources.located import (
+    LOCATED_RESOURCE_COLUMNS,
+    LOCATED_RESOURCES,
+    SELECT_LOCATED_RESOURCES,
+)
+from floorspot.resources.models import ResourceRow
 from floorspot.resources.schemas import LocatedResource
 from floorspot.schemas import Instant
 
 _CURSOR_ADAPTER = TypeAdapter(tuple[Instant, UUID])
 _START, _ID = col(BookingRow.start), col(BookingRow.id)
 
+_RESOURCE_FIELD_NAMES = SELECT_LOCATED_RESOURCES.selected_columns.keys()
+
+# The resource's columns come last.
 _SELECT_OWN = (
-    select(BookingRow)
+    select(BookingRow, *LOCATED_RESOURCE_COLUMNS)
+    .join_from(BookingRow, LOCATED_RESOURCES, col(BookingRow.resource_id) == col(ResourceRow.id))
     .where(col(BookingRow.membership_id) == bindparam("membership_id"))
     .limit(bindparam("row_limit"))
 )
@@ -54,9 +63,7 @@ async def list_bookings(
         statement, {"membership_id": member.id, "now": now, "row_limit": limit + 1}
     )
     rows, next_cursor = split_page(result.all(), limit, lambda row: (row.start, row.id))
-    resource_ids = {row.resource_id for row in rows}
-    resources = await load_located_resources(session, member.org_id, resource_ids)
-    items = [build_booking(row, resources[row.resource_id], now) for row in rows]
+    items = [build_booking(row, _build_resource(row), now) for row in rows]
     return Page[Booking](items=items, next_cursor=next_cursor)
 
 
@@ -78,3 +85,8 @@ def build_booking(row: BookingRow | Row[Any], resource: LocatedResource, now: da
         reminder_at=row.reminder_at if state in lifecycle.HOLDING_STATES else None,
         resource=resource,
     )
+
+
+def _build_resource(row: Row[Any]) -> LocatedResource:
+    values = row[-len(_RESOURCE_FIELD_NAMES) :]
+    return LocatedResource.model_validate(dict(zip(_RESOURCE_FIELD_NAMES, values, strict=True)))

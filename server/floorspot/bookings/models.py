@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -7,6 +7,9 @@ from sqlmodel import CheckConstraint, Field, Index, SQLModel, text
 
 from floorspot.database import create_enum_column
 from floorspot.resources.models import ResourceType
+
+# Overlap queries rely on this limit, so it is also a constraint.
+MAX_DURATION = timedelta(hours=10)
 
 RESOURCE_OVERLAP_CONSTRAINT = "ex_bookings_resource_overlap"
 DESK_OVERLAP_CONSTRAINT = "ex_bookings_member_desk_overlap"
@@ -33,6 +36,9 @@ class BookingRow(SQLModel, table=True):
     __tablename__ = "bookings"
     __table_args__ = (
         CheckConstraint('start <= "end"', name="ck_bookings_period"),
+        CheckConstraint(
+            f"\"end\" - start <= interval '{MAX_DURATION}'", name="ck_bookings_duration"
+        ),
         ExcludeConstraint(
             ("resource_id", "="),
             (text(PERIOD_SQL), "&&"),
@@ -46,10 +52,16 @@ class BookingRow(SQLModel, table=True):
             name=DESK_OVERLAP_CONSTRAINT,
         ),
         Index(
-            "ix_bookings_floor_period",
+            "ix_bookings_floor_start",
             "floor_id",
-            text(PERIOD_SQL),
-            postgresql_using="gist",
+            "start",
+            postgresql_where=text(HOLDING_STATES_SQL),
+        ),
+        Index(
+            "ix_bookings_org_start",
+            "org_id",
+            "start",
+            "resource_type",
             postgresql_where=text(HOLDING_STATES_SQL),
         ),
         Index("ix_bookings_membership_start", "membership_id", "start", "id"),

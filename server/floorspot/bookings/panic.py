@@ -1,98 +1,125 @@
 """The panic button: books the nearest free room from now, or says when one becomes free."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from contextlib import suppress
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists
-from sqlmodel import col, select
+from sqlalchemy import Select, bindparam
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from floorspot.auth.identity import Member
-from floorspot.bookings.creation import add_booking, lock_resource_for_booking
-from floorspot.bookings.errors import NoRoomAvailableError, NoRoomsError
+from floorspot.bookings.creation import add_booking
+from floorspot.bookings.errors import NoRoomAvailableError, NoRoomsError, ResourceConflictError
 from floorspot.bookings.gaps import find_next_gap, find_next_step
 from floorspot.bookings.intervals import Interval, floor_to_step
-from floorspot.bookings.locking import lock_member
-from floorspot.bookings.models import BookingRow, BookingSource
-from floorspot.bookings.occupancy import load_busy_intervals
-from floorspot.bookings.predicates import ACCEPTS_BOOKINGS, is_active, overlaps
-from floorspot.bookings.proximity import Origin, build_floor_distance, load_floor_origin
+from floorspot.bookings.locking import lock_and_expire_bookings, lock_member
+from floorspot.bookings.models import BookingSource
+from floorspot.bookings.occupancy import (
+    IS_FREE,
+    IS_OF_TYPE,
+    build_range_parameters,
+    load_busy_intervals,
+)
+from floorspot.bookings.predicates import ACCEPTS_BOOKINGS
+from floorspot.bookings.proximity import (
+    IS_OTHER_BUILDING,
+    LEVEL_DISTANCE,
+    Origin,
+    load_floor_origin,
+)
 from floorspot.bookings.schemas import Booking, TimeRange
 from floorspot.bookings.time_rules import PANIC_DURATION, get_start_limits
-from floorspot.errors import ConflictError, NotFoundError
 from floorspot.floors.models import FloorRow
-from floorspot.resources.located import load_located_resources
+from floorspot.resources.located import SELECT_LOCATED_RESOURCES, load_located_resources
 from floorspot.resources.models import ResourceRow, ResourceType
+from floorspot.resources.schemas import LocatedResource
 
 INITIAL_LOOKAHEAD = timedelta(hours=2)
+
+# Nearest floor first. On a floor: the smallest room for two or more first, single booths last.
+_SELECT_ROOMS = SELECT_LOCATED_RESOURCES.where(IS_OF_TYPE, ACCEPTS_BOOKINGS).order_by(
+    IS_OTHER_BUILDING,
+    *LEVEL_DISTANCE,
+    col(FloorRow.level),
+    col(ResourceRow.capacity) < 2,
+    col(ResourceRow.capacity),
+    col(ResourceRow.name),
+)
+_SELECT_ROOM_IDS = _SELECT_ROOMS.with_only_columns(col(ResourceRow.id))
+_SELECT_FREE_ROOMS = _SELECT_ROOMS.where(~IS_OTHER_BUILDING, IS_FREE)
+_SELECT_FREE_ROOM_IDS = _SELECT_FREE_ROOMS.with_only_columns(col(ResourceRow.id))
+_LOCK_FIRST_UNLOCKED_ROOM = _SELECT_FREE_ROOMS.limit(1).with_for_update(
+    of=ResourceRow, key_share=True, skip_locked=True
+)
+_LOCK_GIVEN_ROOM = _SELECT_FREE_ROOMS.where(
+    col(ResourceRow.id) == bindparam("room_id")
+).with_for_update(of=ResourceRow, key_share=True)
 
 
 async def create_panic_booking(
     session: AsyncSession, member: Member, floor_id: UUID | None, now: datetime
 ) -> Booking:
+    """The first attempt skips locked rooms, so simultaneous requests do not queue for one room.
+
+    It can miss a free room, so if it fails, every free room is tried in turn.
+    """
     origin = await load_floor_origin(session, member, floor_id)
     if origin is None:
         raise NoRoomsError
-    start = now.replace(microsecond=0)
-    interval = Interval(start, start + PANIC_DURATION)
+    parameters = origin.to_parameters() | build_range_parameters(
+        member.org_id, _get_panic_interval(now), now, ResourceType.ROOM
+    )
     member = await lock_member(session, member)
+    if booking := await _try_room(session, member, _LOCK_FIRST_UNLOCKED_ROOM, parameters, now):
+        return booking
 
-    for room_id in await _list_free_rooms_in_building(session, member, origin, interval, now):
-        try:
-            # Rolling back the savepoint frees this room's lock before the next one is taken.
-            async with session.begin_nested():
-                room = await lock_resource_for_booking(session, member, room_id, now)
-                if room.type != ResourceType.ROOM:
-                    raise NotFoundError(f"Resource {room_id} is no longer a room.")
-                return await add_booking(
-                    session, member, room, interval, now, source=BookingSource.PANIC
-                )
-        except (ConflictError, NotFoundError):
-            # The room was booked, blocked or deleted after it was listed.
-            continue
-    raise await _explain_no_free_room(session, member, origin, now)
+    connection = await session.connection()
+    for room_id in await connection.scalars(_SELECT_FREE_ROOM_IDS, parameters):
+        room_parameters = parameters | {"room_id": room_id}
+        if booking := await _try_room(session, member, _LOCK_GIVEN_ROOM, room_parameters, now):
+            return booking
+
+    room_ids = (await connection.scalars(_SELECT_ROOM_IDS, parameters)).all()
+    if not room_ids:
+        raise NoRoomsError
+    raise await _explain_no_free_room(session, member, room_ids, origin, now)
 
 
-def _select_room_ids(member: Member, origin: Origin) -> SelectOfScalar[UUID]:
-    """Return the rooms by floor distance, then from the smallest for two, single booths last."""
-    return (
-        select(col(ResourceRow.id))
-        .join(FloorRow, col(FloorRow.id) == ResourceRow.floor_id)
-        .where(
-            col(ResourceRow.org_id) == member.org_id,
-            col(ResourceRow.type) == ResourceType.ROOM,
-            ACCEPTS_BOOKINGS,
-        )
-        .order_by(
-            *build_floor_distance(origin),
-            col(FloorRow.level),
-            col(ResourceRow.capacity) < 2,
-            col(ResourceRow.capacity),
-            col(ResourceRow.name),
-        )
-    )
+def _get_panic_interval(now: datetime) -> Interval:
+    start = now.replace(microsecond=0)
+    return Interval(start, start + PANIC_DURATION)
 
 
-async def _list_free_rooms_in_building(
-    session: AsyncSession, member: Member, origin: Origin, interval: Interval, now: datetime
-) -> Sequence[UUID]:
-    is_busy = exists().where(
-        col(BookingRow.resource_id) == ResourceRow.id, is_active(now), overlaps(*interval)
-    )
-    statement = _select_room_ids(member, origin).where(
-        col(FloorRow.building_id) == origin.building_id, ~is_busy
-    )
-    return (await session.exec(statement)).all()
+async def _try_room(
+    session: AsyncSession,
+    member: Member,
+    lock_room: Select[Any],
+    parameters: Mapping[str, object],
+    now: datetime,
+) -> Booking | None:
+    """Book the room that `lock_room` returns. Without a booking, that room's lock is freed."""
+    with suppress(ResourceConflictError):
+        async with session.begin_nested():
+            connection = await session.connection()
+            row = (await connection.execute(lock_room, parameters)).first()
+            if row is None:
+                # PostgreSQL keeps the lock on a row that stopped matching while it waited.
+                raise ResourceConflictError
+            room = LocatedResource.model_validate(row._asdict())
+            await lock_and_expire_bookings(session, member.id, [room.id], now)
+            interval = _get_panic_interval(now)
+            return await add_booking(
+                session, member, room, interval, now, source=BookingSource.PANIC
+            )
+    return None
 
 
 async def _explain_no_free_room(
-    session: AsyncSession, member: Member, origin: Origin, now: datetime
-) -> ConflictError:
-    room_ids = (await session.exec(_select_room_ids(member, origin))).all()
-    if not room_ids:
-        return NoRoomsError()
+    session: AsyncSession, member: Member, room_ids: Sequence[UUID], origin: Origin, now: datetime
+) -> NoRoomAvailableError:
     room_id, available_at = await _find_first_free_room(session, room_ids, now)
     room = (await load_located_resources(session, member.org_id, [room_id]))[room_id]
     return NoRoomAvailableError(
@@ -124,7 +151,7 @@ async def _find_offer(
 ) -> TimeRange | None:
     """Return the first interval from `available_at` on that `POST /bookings` accepts."""
     if available_at == now:
-        return TimeRange(start=floor_to_step(now), end=now.replace(microsecond=0) + PANIC_DURATION)
+        return TimeRange(start=floor_to_step(now), end=_get_panic_interval(now).end)
     _, latest_start = get_start_limits(member, now)
     window = Interval(now, latest_start + PANIC_DURATION)
     busy = await load_busy_intervals(session, [room_id], window, now)

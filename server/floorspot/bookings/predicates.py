@@ -2,10 +2,10 @@
 
 from datetime import datetime
 
-from sqlalchemy import BindParameter, ColumnElement, DateTime, cast, func, literal_column
+from sqlalchemy import BindParameter, ColumnElement, DateTime, cast, literal_column
 from sqlmodel import col
 
-from floorspot.bookings.models import BookingRow
+from floorspot.bookings.models import MAX_DURATION, BookingRow
 from floorspot.resources.models import ResourceRow, ResourceStatus
 
 InstantParameter = datetime | BindParameter[datetime]
@@ -35,10 +35,17 @@ def is_active(now: InstantParameter) -> ColumnElement[bool]:
 
 
 def overlaps(start: InstantParameter, end: InstantParameter) -> ColumnElement[bool]:
-    """Match a booking that overlaps the half-open interval from `start` to `end`."""
-    instant_type = DateTime(timezone=True)
-    period = func.tstzrange(col(BookingRow.start), col(BookingRow.end))
-    return period.bool_op("&&")(func.tstzrange(cast(start, instant_type), cast(end, instant_type)))
+    """Match a booking that overlaps the half-open interval from `start` to `end`.
+
+    The lower bound on `bookings.start` follows from the maximum length and makes this a short
+    B-tree range. With `&&`, PostgreSQL would scan a whole GiST index when no resource is given.
+    """
+    earliest_start = cast(start, DateTime(timezone=True)) - MAX_DURATION
+    return (
+        (col(BookingRow.start) < end)
+        & (col(BookingRow.end) > start)
+        & (col(BookingRow.start) > earliest_start)
+    )
 
 
 def _has_expired(now: InstantParameter) -> ColumnElement[bool]:

@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from floorspot.auth.identity import Member
 from floorspot.errors import NotFoundError
 from floorspot.floors.models import FloorRow, ZoneRow
+from floorspot.resources.models import ResourceRow
 
 
 class Origin(NamedTuple):
@@ -20,6 +21,21 @@ class Origin(NamedTuple):
     x: float
     y: float
 
+    def to_parameters(self) -> dict[str, object]:
+        """Return the values of the `origin_` parameters in this module's sort keys."""
+        return {f"origin_{name}": value for name, value in self._asdict().items()}
+
+
+IS_OTHER_BUILDING = col(FloorRow.building_id) != bindparam("origin_building_id")
+LEVEL_DISTANCE: tuple[ColumnElement[Any], ...] = (
+    func.abs(col(FloorRow.level) - bindparam("origin_level")),
+    col(FloorRow.id) != bindparam("origin_floor_id"),
+)
+"""Ascending sort keys. The origin's floor precedes another floor on the same level."""
+
+_OFFSET_X = col(ResourceRow.x) - bindparam("origin_x")
+_OFFSET_Y = col(ResourceRow.y) - bindparam("origin_y")
+SQUARED_DISTANCE: ColumnElement[float] = _OFFSET_X * _OFFSET_X + _OFFSET_Y * _OFFSET_Y
 
 _SELECT_FLOOR_CENTRES: Select[Any] = select(
     col(FloorRow.building_id),
@@ -63,15 +79,6 @@ async def load_home_origin(session: AsyncSession, member: Member) -> Origin | No
     parameters = {"org_id": member.org_id, "zone_id": member.home_zone_id}
     row = (await connection.execute(_SELECT_ZONE, parameters)).first()
     return _build_zone_origin(row) if row else None
-
-
-def build_floor_distance(origin: Origin) -> list[ColumnElement[Any]]:
-    """Return sort keys on `floors`: the origin's floor, its building by level, then the rest."""
-    return [
-        col(FloorRow.building_id) != origin.building_id,
-        func.abs(col(FloorRow.level) - origin.level),
-        col(FloorRow.id) != origin.floor_id,
-    ]
 
 
 def _build_zone_origin(row: Row[Any]) -> Origin:

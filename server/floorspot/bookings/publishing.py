@@ -1,5 +1,6 @@
 """The WebSocket events and notifications that a change to a booking causes."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,7 +11,7 @@ from floorspot.notifications.models import NotificationKind
 from floorspot.notifications.schemas import NotificationValues
 from floorspot.notifications.service import create_notification
 from floorspot.realtime.events import BookingEvent, EventColleague, MyBookingsEvent
-from floorspot.realtime.publishing import publish_event
+from floorspot.realtime.publishing import Envelope, address_event, publish_events
 from floorspot.resources.models import ResourceType
 
 
@@ -19,15 +20,18 @@ async def publish_busy_interval(session: AsyncSession, booking: BookingRow, hold
     colleague = None
     if holder.share_location and booking.resource_type == ResourceType.DESK:
         colleague = EventColleague(membership_id=holder.id, display_name=holder.display_name)
-    await _publish_interval(session, booking, is_busy=True, colleague=colleague)
+    event = _address_interval(booking, is_busy=True, colleague=colleague)
+    await publish_events(session, event, _address_holder(booking))
 
 
-async def publish_freed_interval(session: AsyncSession, booking: BookingRow) -> None:
-    await _publish_interval(session, booking, is_busy=False, colleague=None)
+async def publish_freed_intervals(session: AsyncSession, bookings: Sequence[BookingRow]) -> None:
+    if bookings:
+        events = [_address_interval(booking, is_busy=False) for booking in bookings]
+        await publish_events(session, *events, *map(_address_holder, bookings))
 
 
 async def publish_holder_change(session: AsyncSession, booking: BookingRow) -> None:
-    await publish_event(session, MyBookingsEvent(), org_id=booking.org_id, user_id=booking.user_id)
+    await publish_events(session, _address_holder(booking))
 
 
 async def notify_holder(
@@ -49,9 +53,9 @@ async def notify_holder(
     )
 
 
-async def _publish_interval(
-    session: AsyncSession, booking: BookingRow, *, is_busy: bool, colleague: EventColleague | None
-) -> None:
+def _address_interval(
+    booking: BookingRow, *, is_busy: bool, colleague: EventColleague | None = None
+) -> Envelope:
     event = BookingEvent(
         floor_id=booking.floor_id,
         resource_id=booking.resource_id,
@@ -60,5 +64,8 @@ async def _publish_interval(
         is_busy=is_busy,
         colleague=colleague,
     )
-    await publish_event(session, event, org_id=booking.org_id)
-    await publish_holder_change(session, booking)
+    return address_event(event, org_id=booking.org_id)
+
+
+def _address_holder(booking: BookingRow) -> Envelope:
+    return address_event(MyBookingsEvent(), org_id=booking.org_id, user_id=booking.user_id)

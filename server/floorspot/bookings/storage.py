@@ -3,8 +3,9 @@
 from datetime import datetime
 
 from psycopg.errors import ExclusionViolation
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, text
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import class_mapper
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -16,8 +17,15 @@ from floorspot.errors import ConflictError
 from floorspot.resources.located import load_located_resources
 from floorspot.resources.models import ResourceType
 
+_COLUMNS = class_mapper(BookingRow).columns
 # ON CONFLICT covers exclusion constraints and, unlike an error, leaves the transaction usable.
-_INSERT = insert(BookingRow).on_conflict_do_nothing().returning(col(BookingRow.id))
+# It is text because SQLAlchemy compiles `postgresql.insert()` anew for every execution.
+_INSERT = text(
+    "INSERT INTO bookings ({names}) VALUES ({values}) ON CONFLICT DO NOTHING RETURNING id".format(
+        names=", ".join(f'"{column.name}"' for column in _COLUMNS),
+        values=", ".join(f":{column.name}" for column in _COLUMNS),
+    )
+).bindparams(*(bindparam(column.name, type_=column.type) for column in _COLUMNS))
 
 
 async def insert_booking(session: AsyncSession, booking: BookingRow, now: datetime) -> None:

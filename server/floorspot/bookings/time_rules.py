@@ -17,17 +17,17 @@ from floorspot.bookings.intervals import (
     get_day_interval,
     get_local_date,
 )
+from floorspot.bookings.models import MAX_DURATION
 
 MINUTE = timedelta(minutes=1)
 MIN_DURATION = timedelta(minutes=15)
-MAX_DURATION = timedelta(hours=10)
 PANIC_DURATION = timedelta(minutes=30)
 EXTENSION = timedelta(minutes=30)
 
 
 def resolve_interval(start: datetime | None, end: datetime, now: datetime) -> Interval:
-    """Return the requested interval. An omitted `start` means the current step."""
-    return Interval(start or floor_to_step(now), end)
+    """Return the requested interval, in whole seconds. No `start` means the current step."""
+    return Interval(start or floor_to_step(now), end.replace(microsecond=0))
 
 
 def get_start_limits(member: Member, now: datetime) -> tuple[datetime, datetime]:

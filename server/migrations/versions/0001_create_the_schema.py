@@ -269,6 +269,7 @@ def upgrade() -> None:
             using="gist",
             name="ex_bookings_resource_overlap",
         ),
+        sa.CheckConstraint("\"end\" - start <= interval '10:00:00'", name="ck_bookings_duration"),
         sa.CheckConstraint('start <= "end"', name="ck_bookings_period"),
         sa.ForeignKeyConstraint(
             ["floor_id"],
@@ -307,11 +308,10 @@ def upgrade() -> None:
         postgresql_where=sa.text("state IN ('booked', 'checkedIn')"),
     )
     op.create_index(
-        "ix_bookings_floor_period",
+        "ix_bookings_floor_start",
         "bookings",
-        ["floor_id", sa.literal_column('tstzrange(start, "end")')],
+        ["floor_id", "start"],
         unique=False,
-        postgresql_using="gist",
         postgresql_where=sa.text("state IN ('booked', 'checkedIn')"),
     )
     op.create_index(
@@ -323,6 +323,13 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_bookings_membership_start", "bookings", ["membership_id", "start", "id"], unique=False
+    )
+    op.create_index(
+        "ix_bookings_org_start",
+        "bookings",
+        ["org_id", "start", "resource_type"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('booked', 'checkedIn')"),
     )
     op.create_index(
         "ix_bookings_reminder",

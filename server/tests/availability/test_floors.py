@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from floorspot.availability.schemas import FloorAvailability
 from floorspot.faults.models import FaultStatus
 from floorspot.organisations.models import Role
 from floorspot.resources.models import ResourceStatus
@@ -113,3 +114,19 @@ def test_free_counts_cover_every_floor_and_only_what_can_be_booked(
         str(floor.id): 2,
         str(empty_floor.id): 0,
     }
+
+
+def test_response_has_the_form_of_its_schema(factory, ann, sharing_member, floor, desk):
+    factory.create_fault(ann.member, desk, description='Says "no" \\ 😕\n')
+    sharing_member.create_booking(desk, "09:00", "10:00:00.250")
+
+    availability = ann.get_availability(floor)
+
+    assert FloorAvailability.model_validate(availability).model_dump(mode="json") == availability
+    assert all(availability.values())
+
+
+def test_longest_booking_is_busy_on_the_day_of_its_last_step(ann, floor, desk):
+    ann.create_booking(desk, "14:15", parse_local_time("00:15", TOMORROW))
+
+    assert len(ann.get_availability(floor, date=TOMORROW)["busy"]) == 1

@@ -12,6 +12,7 @@ from floorspot.bookings.models import BookingRow
 from tests.support.bookings import get_error, run_concurrently
 
 CREATED = (201, None)
+LOCK_RESOURCES_SQL = "SELECT 1 FROM resources FOR NO KEY UPDATE"
 
 
 def count_results(responses):
@@ -90,12 +91,18 @@ def test_panic_skips_a_room_that_changes_concurrently(
     larger_room = factory.create_room(floor, capacity=20)
 
     [response] = run_during_transaction(
-        f"UPDATE resources SET {assignment} WHERE id = %s",
-        [room.id],
+        f"{LOCK_RESOURCES_SQL}; UPDATE resources SET {assignment} WHERE capacity < 20",
+        [],
         partial(ann.request_panic, floor),
     )
 
     assert response.json()["resourceId"] == str(larger_room.id)
+
+
+def test_panic_waits_for_the_only_free_room(ann, floor, room, run_during_transaction):
+    [response] = run_during_transaction(LOCK_RESOURCES_SQL, [], partial(ann.request_panic, floor))
+
+    assert response.json()["resourceId"] == str(room.id)
 
 
 def test_member_removed_concurrently_gets_no_booking(ann, desk, run_during_transaction):
@@ -144,7 +151,7 @@ def test_members_switching_to_each_others_desks_do_not_deadlock(
     second = bob.create_booking(other_desk, "09:00", "10:00")
 
     responses = run_during_transaction(
-        "SELECT 1 FROM resources FOR NO KEY UPDATE",
+        LOCK_RESOURCES_SQL,
         [],
         partial(ann.switch, first, other_desk),
         partial(bob.switch, second, desk),
