@@ -1,11 +1,13 @@
+from collections.abc import Mapping
 from enum import StrEnum
 from pathlib import Path
 from typing import Any
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Column, Enum, exc, make_url
+from sqlalchemy import URL, Column, Enum, Executable, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.settings import DatabaseSettings
 
@@ -41,6 +43,16 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args=CONNECT_OPTIONS,
     )
+
+
+async def fetch_dicts(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, object] | None = None
+) -> list[dict[str, Any]]:
+    """Return rows as dictionaries, which Pydantic validates many times faster than `Row`s."""
+    connection = await session.connection()
+    result = await connection.execute(statement, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -43,7 +43,7 @@ def create_app(
     # Each middleware wraps those added before it.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(PayloadTooLargeMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=4)
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
     app.add_middleware(ServerTimeMiddleware, clock=clock)
     return app
 

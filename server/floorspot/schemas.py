@@ -28,7 +28,7 @@ _PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ()./-]*[0-9]){2,20}\)?")
 
 
 class Schema(BaseModel):
-    """snake_case in Python, camelCase in JSON. `model_validate` also accepts rows."""
+    """snake_case in Python, camelCase in JSON."""
 
     model_config = ConfigDict(
         alias_generator=to_camel,

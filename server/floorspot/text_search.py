@@ -22,7 +22,12 @@ def split_query(query: str) -> list[str]:
     return [word for word in _WORD_SEPARATORS.split(fold_text(query)) if word]
 
 
+def escape_like(text: str) -> str:
+    """Return the LIKE pattern that matches exactly `text`."""
+    return re.sub(r"[\\%_]", r"\\\g<0>", text)
+
+
 def contains_query(folded_column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
     """Return the condition that `folded_column` contains every word of `query`, in any order."""
     words = split_query(query)
-    return and_(true(), *(folded_column.contains(word, autoescape=True) for word in words))
+    return and_(true(), *(folded_column.like(f"%{escape_like(word)}%") for word in words))

@@ -2,16 +2,18 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, case, desc, func, select, tuple_
+from sqlalchemy import ColumnElement, Select, case, desc, func, select, tuple_
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
+from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.faults.models import UNRESOLVED_STATUSES, FaultChangeRow, FaultRow, FaultStatus
 from floorspot.faults.schemas import Fault, FaultChange, FaultCounts, FaultDetail
@@ -63,27 +65,27 @@ async def list_faults(
         statement = statement.where(tuple_(*sort_key[key_start:]) < previous_key[key_start:])
 
     rows, next_cursor = split_page(
-        await _fetch_rows(session, statement),
+        await fetch_dicts(session, statement),
         limit,
-        lambda row: (row.status_rank, row.created_at, row.id),
+        itemgetter("status_rank", "created_at", "id"),
     )
-    return Page(items=await _build_faults(session, viewer, rows), next_cursor=next_cursor)
+    return Page[Fault](items=await _build_faults(session, viewer, rows), next_cursor=next_cursor)
 
 
 async def count_faults(
     session: AsyncSession, viewer: Member, fault_filter: FaultFilter
 ) -> FaultCounts:
     statement = (
-        select(col(FaultRow.status), func.count())
+        select(col(FaultRow.status), func.count().label("count"))
         .where(*_build_conditions(viewer, fault_filter))
         .group_by(col(FaultRow.status))
     )
-    rows = await _fetch_rows(session, statement)
-    return FaultCounts.model_validate({status.value: count for status, count in rows})
+    rows = await fetch_dicts(session, statement)
+    return FaultCounts.model_validate({row["status"].value: row["count"] for row in rows})
 
 
 async def get_fault_detail(session: AsyncSession, viewer: Member, fault_id: UUID) -> FaultDetail:
-    rows = await _fetch_rows(
+    rows = await fetch_dicts(
         session,
         _SELECT_FAULTS.where(col(FaultRow.id) == fault_id, col(FaultRow.org_id) == viewer.org_id),
     )
@@ -120,30 +122,25 @@ async def _list_changes(session: AsyncSession, fault_id: UUID) -> list[FaultChan
         .where(col(FaultChangeRow.fault_id) == fault_id)
         .order_by(col(FaultChangeRow.id))
     )
-    return [FaultChange.model_validate(row) for row in await _fetch_rows(session, statement)]
+    return [FaultChange.model_validate(row) for row in await fetch_dicts(session, statement)]
 
 
 async def _build_faults(
-    session: AsyncSession, viewer: Member, rows: Sequence[Row[Any]]
+    session: AsyncSession, viewer: Member, rows: Sequence[dict[str, Any]]
 ) -> list[Fault]:
-    resource_ids = {row.resource_id for row in rows}
+    resource_ids = {row["resource_id"] for row in rows}
     resources = await load_located_resources(session, viewer.org_id, resource_ids)
 
-    def build_fault(row: Row[Any]) -> Fault:
-        is_mine = row.reporter_membership_id == viewer.id
+    def build_fault(row: dict[str, Any]) -> Fault:
+        is_mine = row["reporter_membership_id"] == viewer.id
         is_reporter_visible = is_mine or viewer.is_staff
         return Fault(
-            **row._asdict(),
-            resource=resources[row.resource_id],
-            reporter_id=row.reporter_user_id if is_reporter_visible else None,
-            reporter_name=row.reporter_label if is_reporter_visible else None,
+            **row,
+            resource=resources[row["resource_id"]],
+            reporter_id=row["reporter_user_id"] if is_reporter_visible else None,
+            reporter_name=row["reporter_label"] if is_reporter_visible else None,
             is_mine=is_mine,
-            photo_url=format_file_url(row.photo_file_id) if row.photo_file_id else None,
+            photo_url=format_file_url(row["photo_file_id"]) if row["photo_file_id"] else None,
         )
 
     return [build_fault(row) for row in rows]
-
-
-async def _fetch_rows(session: AsyncSession, statement: Select[Any]) -> Sequence[Row[Any]]:
-    connection = await session.connection()
-    return (await connection.execute(statement)).all()

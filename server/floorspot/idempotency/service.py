@@ -7,8 +7,7 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import bindparam, col, delete, select, update
+from sqlmodel import bindparam, col, delete, select, text, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.dependencies import CurrentMember
@@ -25,8 +24,10 @@ _HAS_PRIMARY_KEY = (
     & (col(IdempotencyKeyRow.path) == bindparam("route"))
     & (col(IdempotencyKeyRow.key) == bindparam("given_key"))
 )
-_INSERT_KEY = (
-    insert(IdempotencyKeyRow).on_conflict_do_nothing().returning(col(IdempotencyKeyRow.key))
+# Text, because SQLAlchemy compiles `postgresql.insert()` anew for every execution.
+_INSERT_KEY = text(
+    "INSERT INTO idempotency_keys (membership_id, path, key, expires_at) "
+    "VALUES (:member_id, :route, :given_key, :expires_at) ON CONFLICT DO NOTHING RETURNING key"
 )
 _SELECT_RESPONSE = select(IdempotencyKeyRow.response_json).where(_HAS_PRIMARY_KEY)
 _STORE_RESPONSE = update(IdempotencyKeyRow).where(_HAS_PRIMARY_KEY)
@@ -56,14 +57,9 @@ class Idempotency:
             return await operation()
 
         connection = await self.session.connection()
-        row = {
-            "membership_id": self.membership_id,
-            "path": self.path,
-            "key": self.key,
-            "expires_at": self.now + retention if retention else None,
-        }
+        expires_at = self.now + retention if retention else None
         primary_key = {"member_id": self.membership_id, "route": self.path, "given_key": self.key}
-        if await connection.scalar(_INSERT_KEY, row) is None:
+        if await connection.scalar(_INSERT_KEY, {**primary_key, "expires_at": expires_at}) is None:
             stored = await connection.execute(_SELECT_RESPONSE, primary_key)
             return response_type.model_validate_json(stored.scalar_one() or "")
 

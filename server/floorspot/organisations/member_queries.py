@@ -1,3 +1,4 @@
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.models import UserRow
+from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.organisations.models import MembershipRow
 from floorspot.organisations.schemas import AdminMember, AdminMemberPage
@@ -32,25 +34,21 @@ _SELECT_MEMBERS: Select[Any] = (
     .join_from(MembershipRow, UserRow)
     .where(col(MembershipRow.deleted_at).is_(None))
 )
+_COUNT_MEMBERS = select(func.count()).where(col(MembershipRow.deleted_at).is_(None))
 
 
 async def list_members(
     session: AsyncSession, org_id: UUID, query: str, cursor: str | None, limit: int
 ) -> AdminMemberPage:
-    statement = _SELECT_MEMBERS.where(
-        col(MembershipRow.org_id) == org_id, contains_query(_SEARCHABLE_TEXT, query)
-    )
-    connection = await session.connection()
-    count_statement = statement.with_only_columns(func.count())
-    total_count = (await connection.execute(count_statement)).scalar_one()
+    is_match = (col(MembershipRow.org_id) == org_id) & contains_query(_SEARCHABLE_TEXT, query)
+    total_count = await session.scalar(_COUNT_MEMBERS.where(is_match))
+    statement = _SELECT_MEMBERS.where(is_match)
     if cursor:
         statement = statement.where(tuple_(*_SORT_KEY) > decode_cursor(cursor, _CURSOR_ADAPTER))
-    result = await connection.execute(statement.order_by(*_SORT_KEY).limit(limit + 1))
-    rows, next_cursor = split_page(result.all(), limit, lambda row: (row.sort_name, row.id))
-    return AdminMemberPage(
-        items=[AdminMember.model_validate(row) for row in rows],
-        next_cursor=next_cursor,
-        total_count=total_count,
+    rows = await fetch_dicts(session, statement.order_by(*_SORT_KEY).limit(limit + 1))
+    items, next_cursor = split_page(rows, limit, itemgetter("sort_name", "id"))
+    return AdminMemberPage.model_validate(
+        {"items": items, "next_cursor": next_cursor, "total_count": total_count}
     )
 
 

@@ -65,7 +65,8 @@ class MembershipRow(SQLModel, table=True):
 
     def update_search_columns(self) -> None:
         self.sort_name = fold_text(self.display_name or self.email)
-        self.search_text = f"{self.sort_name} {fold_text(self.team)}"
+        # The leading space lets the pattern "% word%" match the first word too.
+        self.search_text = f" {self.sort_name} {fold_text(self.team)}"
 
 
 @event.listens_for(MembershipRow, "before_insert")

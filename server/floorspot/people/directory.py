@@ -1,22 +1,63 @@
-from collections.abc import Sequence
 from datetime import datetime
+from enum import IntEnum
+from functools import lru_cache
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, and_, case, func, select, true, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Text,
+    and_,
+    bindparam,
+    func,
+    literal,
+    select,
+    true,
+    tuple_,
+)
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
+from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.organisations.models import MembershipRow
-from floorspot.pagination import CursorInteger, CursorText, Page, decode_cursor, split_page
+from floorspot.pagination import CursorText, Page, decode_cursor, split_page
 from floorspot.people.schemas import PeopleFilter, Person
-from floorspot.people.shared_desks import is_in_today, load_shared_desks
-from floorspot.text_search import contains_query, split_query
+from floorspot.people.shared_desks import IS_IN_TODAY, SHARED_DESK, build_today_parameters
+from floorspot.text_search import escape_like, split_query
 
-_CURSOR_KEY = TypeAdapter(tuple[CursorInteger, CursorText, UUID])
+
+class Rank(IntEnum):
+    """Whether every word of the query starts a word: "an" ranks Anna before Alan."""
+
+    WORD_START = 0
+    INSIDE_WORD = 1
+
+
+_CURSOR_KEY = TypeAdapter(tuple[Rank, CursorText, UUID])
+_FIRST_KEY = (Rank.WORD_START, "", UUID(int=0))
+_SORT_KEY = (col(MembershipRow.sort_name), col(MembershipRow.id))
+_TEAM = col(MembershipRow.team)
+
+_SELECT_PEOPLE: Select[Any] = select(
+    *_SORT_KEY,
+    col(MembershipRow.display_name),
+    _TEAM,
+    col(MembershipRow.phone),
+    col(MembershipRow.email),
+    SHARED_DESK,
+).where(col(MembershipRow.org_id) == bindparam("org_id"), col(MembershipRow.deleted_at).is_(None))
+_SELECT_PERSON = _SELECT_PEOPLE.where(col(MembershipRow.id) == bindparam("membership_id"))
+
+_CONDITIONS_BY_FILTER: dict[PeopleFilter, ColumnElement[bool]] = {
+    PeopleFilter.EVERYONE: true(),
+    PeopleFilter.IN_TODAY: IS_IN_TODAY,
+    PeopleFilter.MY_TEAM: and_(_TEAM != "", func.lower(_TEAM) == func.lower(bindparam("own_team"))),
+}
 
 
 async def search_people(
@@ -29,71 +70,60 @@ async def search_people(
     cursor: str | None,
     limit: int,
 ) -> Page[Person]:
-    """Return the members whose name or team contains every word of `query`, by rank and name."""
-    rank = _build_rank(query)
-    sort_key = (rank, col(MembershipRow.sort_name), col(MembershipRow.id))
-    statement = (
-        _select_members(viewer)
-        .add_columns(rank.label("rank"), col(MembershipRow.sort_name))
-        .where(contains_query(col(MembershipRow.search_text), query))
-        .where(_build_filter(people_filter, viewer, now))
-        .order_by(*sort_key)
-        .limit(limit + 1)
-    )
-    if cursor:
-        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, _CURSOR_KEY))
-    connection = await session.connection()
-    rows = (await connection.execute(statement)).all()
-    rows, next_cursor = split_page(rows, limit, lambda row: (row.rank, row.sort_name, row.id))
-    return Page(items=await _build_people(session, viewer, now, rows), next_cursor=next_cursor)
+    """Return the members whose name or team contains every word of `query`, by rank and name.
+
+    Each rank is read on its own, so that the name index supplies the order and a short query
+    does not sort thousands of matches.
+    """
+    words = [escape_like(word) for word in split_query(query)]
+    first_rank, *last_key = decode_cursor(cursor, _CURSOR_KEY) if cursor else _FIRST_KEY
+    parameters = {
+        **build_today_parameters(viewer, now),
+        **{f"word_start_{index}": f"% {word}%" for index, word in enumerate(words)},
+        **{f"inside_word_{index}": f"%{word}%" for index, word in enumerate(words)},
+        "own_team": viewer.team,
+    }
+    rows: list[dict[str, Any]] = []
+    for rank in list(Rank)[first_rank:]:
+        if len(rows) > limit:
+            break
+        parameters["last_name"], parameters["last_id"] = (
+            last_key if rank == first_rank else _FIRST_KEY[1:]
+        )
+        parameters["row_limit"] = limit + 1 - len(rows)
+        statement = _build_search(rank, len(words), people_filter)
+        rows += await fetch_dicts(session, statement, parameters)
+
+    page_rows, next_cursor = split_page(rows, limit, itemgetter("rank", "sort_name", "id"))
+    return Page[Person].model_validate({"items": page_rows, "next_cursor": next_cursor})
 
 
 async def get_person(
     session: AsyncSession, viewer: Member, now: datetime, membership_id: UUID
 ) -> Person:
-    statement = _select_members(viewer).where(col(MembershipRow.id) == membership_id)
-    connection = await session.connection()
-    row = (await connection.execute(statement)).first()
-    if row is None:
+    parameters = {**build_today_parameters(viewer, now), "membership_id": membership_id}
+    rows = await fetch_dicts(session, _SELECT_PERSON, parameters)
+    if not rows:
         raise NotFoundError(f"Membership {membership_id} does not exist.")
-    [person] = await _build_people(session, viewer, now, [row])
-    return person
+    return Person.model_validate(rows[0])
 
 
-def _select_members(viewer: Member) -> Select[Any]:
-    return select(
-        col(MembershipRow.id),
-        col(MembershipRow.display_name),
-        col(MembershipRow.team),
-        col(MembershipRow.phone),
-        col(MembershipRow.email),
-    ).where(col(MembershipRow.org_id) == viewer.org_id, col(MembershipRow.deleted_at).is_(None))
+@lru_cache
+def _build_search(rank: Rank, word_count: int, people_filter: PeopleFilter) -> Select[Any]:
+    def match_all(prefix: str) -> ColumnElement[bool]:
+        patterns = (bindparam(f"{prefix}_{index}", type_=Text) for index in range(word_count))
+        return and_(true(), *map(col(MembershipRow.search_text).like, patterns))
 
-
-def _build_rank(query: str) -> ColumnElement[int]:
-    """Return 0 where each word of `query` starts a word, else 1: "an" ranks Anna before Alan."""
-    padded_text = " " + col(MembershipRow.search_text)
-    starts_words = [
-        padded_text.contains(f" {word}", autoescape=True) for word in split_query(query)
-    ]
-    return case((and_(true(), *starts_words), 0), else_=1)
-
-
-def _build_filter(
-    people_filter: PeopleFilter, viewer: Member, now: datetime
-) -> ColumnElement[bool]:
-    match people_filter:
-        case PeopleFilter.EVERYONE:
-            return true()
-        case PeopleFilter.IN_TODAY:
-            return is_in_today(viewer, now)
-        case PeopleFilter.MY_TEAM:
-            team = col(MembershipRow.team)
-            return and_(team != "", func.lower(team) == func.lower(viewer.team))
-
-
-async def _build_people(
-    session: AsyncSession, viewer: Member, now: datetime, rows: Sequence[Row[Any]]
-) -> list[Person]:
-    desks = await load_shared_desks(session, viewer, now, [row.id for row in rows])
-    return [Person(**row._asdict(), desk=desks.get(row.id)) for row in rows]
+    has_rank = match_all("word_start")
+    if rank == Rank.INSIDE_WORD:
+        has_rank = match_all("inside_word") & ~has_rank
+    return (
+        _SELECT_PEOPLE.add_columns(literal(rank.value).label("rank"))
+        .where(
+            has_rank,
+            _CONDITIONS_BY_FILTER[people_filter],
+            tuple_(*_SORT_KEY) > tuple_(bindparam("last_name"), bindparam("last_id")),
+        )
+        .order_by(*_SORT_KEY)
+        .limit(bindparam("row_limit"))
+    )

@@ -1,11 +1,11 @@
-"""The desks that People may disclose. Every query here goes through `_is_shared_desk_today`."""
+"""The desks that People may disclose. Every query here goes through `_IS_SHARED_DESK_TODAY`.
 
-from collections.abc import Sequence
+The expressions correlate to `memberships` and take the values of `build_today_parameters`.
+"""
+
 from datetime import datetime
-from typing import Any
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, select
+from sqlalchemy import JSON, and_, bindparam, exists, func, literal_column, select
 from sqlmodel import col, text
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,60 +15,53 @@ from floorspot.bookings.models import BookingRow
 from floorspot.bookings.predicates import is_active, overlaps
 from floorspot.floors.models import FloorRow
 from floorspot.organisations.models import MembershipRow
-from floorspot.people.schemas import SharedDesk
 from floorspot.resources.models import ResourceRow
 
+_IS_SHARED_DESK_TODAY = and_(
+    col(BookingRow.membership_id) == col(MembershipRow.id),
+    col(MembershipRow.share_location),
+    # A literal, so that the partial index of the desk constraint applies.
+    text("bookings.resource_type = 'desk'"),
+    is_active(bindparam("now")),
+    overlaps(bindparam("now"), bindparam("day_end")),
+)
 
-def _is_shared_desk_today(viewer: Member, now: datetime) -> ColumnElement[bool]:
-    """Return the join condition of a sharing member and their remaining desk bookings today."""
-    today = get_day_interval(get_local_date(now, viewer.timezone), viewer.timezone)
-    return and_(
-        col(BookingRow.membership_id) == col(MembershipRow.id),
-        col(MembershipRow.share_location),
-        # A literal, so that the partial index of the desk constraint applies.
-        text("bookings.resource_type = 'desk'"),
-        is_active(now),
-        overlaps(now, today.end),
+IS_IN_TODAY = exists().where(_IS_SHARED_DESK_TODAY).correlate(MembershipRow)
+"""The member has a shared desk now or later today."""
+
+_FIRST_DESK = (
+    select(
+        col(BookingRow.resource_id),
+        col(BookingRow.floor_id),
+        col(BookingRow.start),
+        col(BookingRow.end),
+        col(ResourceRow.name),
+        col(FloorRow.name).label("floor_name"),
     )
+    .join_from(BookingRow, ResourceRow)
+    .join(FloorRow, col(FloorRow.id) == col(BookingRow.floor_id))
+    .where(_IS_SHARED_DESK_TODAY)
+    .order_by(col(BookingRow.start))
+    .limit(literal_column("1"))
+    .correlate(MembershipRow)
+    .subquery()
+)
+SHARED_DESK = select(func.row_to_json(_FIRST_DESK.table_valued(), type_=JSON)).label("desk")
+"""The member's current desk, else today's next, as a `SharedDesk` object; NULL if not shared."""
+
+_COUNT_PEOPLE_IN_TODAY = select(func.count()).where(
+    col(MembershipRow.org_id) == bindparam("org_id"),
+    col(MembershipRow.deleted_at).is_(None),
+    IS_IN_TODAY,
+)
 
 
-def is_in_today(viewer: Member, now: datetime) -> ColumnElement[bool]:
-    """Return the condition that a membership row has a shared desk now or later today."""
-    return exists().where(_is_shared_desk_today(viewer, now)).correlate(MembershipRow)
+def build_today_parameters(viewer: Member, now: datetime) -> dict[str, object]:
+    today = get_day_interval(get_local_date(now, viewer.timezone), viewer.timezone)
+    return {"org_id": viewer.org_id, "now": now, "day_end": today.end}
 
 
 async def count_people_in_today(session: AsyncSession, viewer: Member, now: datetime) -> int:
-    statement = select(func.count()).where(
-        col(MembershipRow.org_id) == viewer.org_id,
-        col(MembershipRow.deleted_at).is_(None),
-        is_in_today(viewer, now),
-    )
     connection = await session.connection()
-    return (await connection.execute(statement)).scalar_one()
-
-
-async def load_shared_desks(
-    session: AsyncSession, viewer: Member, now: datetime, membership_ids: Sequence[UUID]
-) -> dict[UUID, SharedDesk]:
-    """Return each sharing member's current desk, else today's next, by membership id."""
-    statement: Select[Any] = (
-        select(
-            col(BookingRow.membership_id),
-            col(BookingRow.resource_id),
-            col(BookingRow.floor_id),
-            col(BookingRow.start),
-            col(BookingRow.end),
-            col(ResourceRow.name),
-            col(FloorRow.name).label("floor_name"),
-        )
-        .select_from(MembershipRow)
-        .join(BookingRow, _is_shared_desk_today(viewer, now))
-        .join(ResourceRow, col(ResourceRow.id) == col(BookingRow.resource_id))
-        .join(FloorRow, col(FloorRow.id) == col(BookingRow.floor_id))
-        .where(col(MembershipRow.id) == func.any(list(membership_ids)))
-        .distinct(col(BookingRow.membership_id))
-        .order_by(col(BookingRow.membership_id), col(BookingRow.start))
-    )
-    connection = await session.connection()
-    rows = await connection.execute(statement)
-    return {row.membership_id: SharedDesk.model_validate(row) for row in rows}
+    result = await connection.execute(_COUNT_PEOPLE_IN_TODAY, build_today_parameters(viewer, now))
+    return result.scalar_one()

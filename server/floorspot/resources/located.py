@@ -9,6 +9,7 @@ from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.floors.models import BuildingRow, FloorRow, ZoneRow
 from floorspot.resources.models import ResourceRow
@@ -47,11 +48,10 @@ async def load_located_resources(
     session: AsyncSession, org_id: UUID, resource_ids: Collection[UUID]
 ) -> dict[UUID, LocatedResource]:
     """Return the organisation's resources among `resource_ids`, deleted ones included."""
-    connection = await session.connection()
-    rows = await connection.execute(
-        _SELECT_BY_IDS, {"org_id": org_id, "resource_ids": list(resource_ids)}
+    rows = await fetch_dicts(
+        session, _SELECT_BY_IDS, {"org_id": org_id, "resource_ids": list(resource_ids)}
     )
-    return {row.id: LocatedResource.model_validate(row._asdict()) for row in rows}
+    return {row["id"]: LocatedResource.model_validate(row) for row in rows}
 
 
 async def get_located_resource(

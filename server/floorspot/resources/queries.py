@@ -1,11 +1,14 @@
+from operator import itemgetter
 from typing import Any
 from uuid import UUID
 
+from cachetools import LRUCache
 from pydantic import TypeAdapter
 from sqlalchemy import Select, bindparam, select, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.floors.models import FloorRow
 from floorspot.pagination import CursorText, Page, decode_cursor, split_page
@@ -13,6 +16,11 @@ from floorspot.resources.located import RESOURCE_COLUMNS, SELECT_LOCATED_RESOURC
 from floorspot.resources.models import ResourceRow
 from floorspot.resources.schemas import LocatedResource, Resource
 from floorspot.text_search import contains_query
+
+LAYOUT_CACHE_BYTES = 16 * 1024 * 1024
+
+# Every change increments the version in the key, so no worker needs to invalidate an entry.
+_layout_cache: LRUCache[tuple[UUID, int], bytes] = LRUCache(LAYOUT_CACHE_BYTES, getsizeof=len)
 
 _SORT_KEY = (col(ResourceRow.search_name), col(ResourceRow.id))
 _CURSOR_ADAPTER = TypeAdapter(tuple[CursorText, UUID])
@@ -42,13 +50,15 @@ async def get_layout_version(session: AsyncSession, org_id: UUID, floor_id: UUID
     return version
 
 
-async def list_floor_resources(session: AsyncSession, floor_id: UUID) -> list[Resource]:
-    connection = await session.connection()
-    result = await connection.execute(_SELECT_FLOOR_RESOURCES, {"floor_id": floor_id})
-    names = list(result.keys())
-    return _RESOURCE_LIST_ADAPTER.validate_python(
-        [dict(zip(names, row, strict=True)) for row in result.all()]
-    )
+async def load_layout_json(session: AsyncSession, floor_id: UUID, layout_version: int) -> bytes:
+    """Return the floor's resources as JSON, given the version that the caller has just read."""
+    content = _layout_cache.get((floor_id, layout_version))
+    if content is None:
+        rows = await fetch_dicts(session, _SELECT_FLOOR_RESOURCES, {"floor_id": floor_id})
+        content = _RESOURCE_LIST_ADAPTER.dump_json(_RESOURCE_LIST_ADAPTER.validate_python(rows))
+        if len(content) <= LAYOUT_CACHE_BYTES:
+            _layout_cache[floor_id, layout_version] = content
+    return content
 
 
 async def search_resources_by_name(
@@ -61,9 +71,6 @@ async def search_resources_by_name(
     )
     if cursor:
         statement = statement.where(tuple_(*_SORT_KEY) > decode_cursor(cursor, _CURSOR_ADAPTER))
-    connection = await session.connection()
-    result = await connection.execute(statement.order_by(*_SORT_KEY).limit(limit + 1))
-    rows, next_cursor = split_page(result.all(), limit, lambda row: (row.search_name, row.id))
-    return Page(
-        items=[LocatedResource.model_validate(row) for row in rows], next_cursor=next_cursor
-    )
+    rows = await fetch_dicts(session, statement.order_by(*_SORT_KEY).limit(limit + 1))
+    items, next_cursor = split_page(rows, limit, itemgetter("search_name", "id"))
+    return Page[LocatedResource].model_validate({"items": items, "next_cursor": next_cursor})

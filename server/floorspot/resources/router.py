@@ -24,16 +24,15 @@ async def list_floor_resources(
     floor_id: UUID,
     member: CurrentMember,
     session: SessionDep,
-    response: Response,
     if_none_match: Annotated[str | None, Header()] = None,
-) -> list[Resource] | Response:
+) -> Response:
     # Read before the resources, so that an ETag is never newer than its body.
     version = await queries.get_layout_version(session, member.org_id, floor_id)
     headers = {"ETag": f'W/"{version}"', "Cache-Control": "private, no-cache"}
     if if_none_match == headers["ETag"]:
         return Response(status_code=304, headers=headers)
-    response.headers.update(headers)
-    return await queries.list_floor_resources(session, floor_id)
+    content = await queries.load_layout_json(session, floor_id, version)
+    return Response(content, headers=headers, media_type="application/json")
 
 
 @router.get("/resources")
