@@ -29,7 +29,7 @@ function PinSample({ pin }) {
   const placedPin = { pin, ...centre, groundY: centre.y, radius };
   const scene = {
     level: SAMPLE_LEVEL,
-    pinPaths: createPinPaths([placedPin], SAMPLE_LEVEL, null),
+    pinPaths: createPinPaths([placedPin], null),
     avatars: pin.colleague ? [placedPin] : [],
     labels: [],
   };

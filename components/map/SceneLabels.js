@@ -28,7 +28,7 @@ function Label({
   const kindStyles = {
     highlight: isOwn ? styles.own : [styles.highlight, isPlanLight && styles.darkHighlight],
     name: styles.backed,
-    count: isEmpty ? styles.emptyCount : styles.count,
+    count: [styles.count, isEmpty && styles.emptyCount],
     desk: [styles.secondary, isPlanLight ? styles.backed : styles.desk],
     zone:
       isPlanLight || coversDots
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   leftAligned: { textAlign: 'left', borderRadius: 0 },
   secondary: { color: colors.textSecondary },
   desk: { backgroundColor: applyAlpha(planColors.floor, 0.85) },
-  count: { color: colors.free, backgroundColor: planColors.countBackground },
-  emptyCount: { color: colors.booked, backgroundColor: colors.mapBackground },
+  count: { lineHeight: LABEL_METRICS.count.height - 2, borderWidth: 1, borderColor: colors.free, color: colors.free, backgroundColor: planColors.countBackground },
+  emptyCount: { borderColor: colors.booked, color: colors.booked, backgroundColor: colors.mapBackground },
 });

@@ -6,7 +6,6 @@ const MARKER_RADII = { room: 13, equipment: 12, avatar: 11.5, desk: 7 };
 const MAX_AVATAR_COUNT = 30;
 /** With more rooms and equipment than this, their icons would hide an overview's free counts. */
 const MAX_OVERVIEW_ICON_COUNT = 16;
-const MIN_DEMOTED_RADIUS = 3;
 const STEM_HEIGHT = 26;
 /** Round markers do not touch at the corners of their boxes, so they collide by a smaller box. */
 const COLLISION_FACTOR = 1.7;
@@ -21,17 +20,17 @@ const COLLISION_FACTOR = 1.7;
  * @property {number} y
  * @property {number} groundY Where its stem meets the floor; equal to `y` without a stem.
  * @property {number} radius
+ * @property {boolean} [isMarker] It is drawn above the plain pins.
  * @property {boolean} isSelectable False when it is too small to tap, so that a tap zooms in.
  */
 
 function createPlainPin(pin, { x, y }, level) {
-  const isDesk = pin.resource.type === 'desk';
-  const radius = isDesk ? level.pinRadius : Math.max(level.pinRadius, MIN_DEMOTED_RADIUS);
+  const radius = level.pinRadius + (pin.resource.type === 'desk' ? 0 : 1);
   return { pin, appearance: 'plain', x, y, groundY: y, radius, isSelectable: level.isSelectable };
 }
 
 function createMarker({ pin, x, y }, pitch, level) {
-  const marker = { pin, x, y, groundY: y, isSelectable: true };
+  const marker = { pin, x, y, groundY: y, isMarker: true, isSelectable: true };
   const { type } = pin.resource;
   if (type !== 'desk') {
     const raisedY = y - STEM_HEIGHT * Math.sin(pitch);

@@ -51,12 +51,12 @@ function createRingPath(placedPins, gap) {
 }
 
 /**
- * Merges all pins into a fixed number of paths. `small` holds the pins at the level's `pinRadius`
- * and `large` the markers above them; each has `bodies` and `details` by pin state.
+ * Merges all pins into a fixed number of paths. `small` holds the plain pins and `large` the
+ * markers above them; each has `bodies` and `details` by pin state.
  */
-export function createPinPaths(placedPins, level, selectedResourceId) {
-  const smallPins = placedPins.filter(({ radius }) => radius <= level.pinRadius);
-  const largePins = placedPins.filter(({ radius }) => radius > level.pinRadius);
+export function createPinPaths(placedPins, selectedResourceId) {
+  const smallPins = placedPins.filter(({ isMarker }) => !isMarker);
+  const largePins = placedPins.filter(({ isMarker }) => isMarker);
   const selectedPins = placedPins.filter(({ pin }) => pin.resource.id === selectedResourceId);
   const ownPins = placedPins.filter(({ pin }) => pin.isOwn);
   const faultMarkers = placedPins.filter(({ pin }) => pin.hasFault).map(getFaultMarker);

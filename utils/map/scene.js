@@ -84,7 +84,7 @@ export function buildScene({ layout, overscan = 0, coveredBoxes = [], ...options
     avatars: placedPins.filter(({ appearance }) => appearance === 'avatar'),
     zonePaths: createZonePaths(placedZones),
     wallLayers: createWallLayers(context, placedZones),
-    pinPaths: createPinPaths(placedPins, level, selectedResourceId),
+    pinPaths: createPinPaths(placedPins, selectedResourceId),
     labels: createLabels(context, placedPins, placedZones),
   };
 }
