@@ -99,6 +99,20 @@ test('a queued report whose first response is lost creates one fault', async ({
   expect(await listFaults(office.admin)).toHaveLength(1);
 });
 
+test('the resource of a report can be changed offline', async ({ office, openApp }) => {
+  await office.addFurnishedFloor();
+  const page = await openApp(await office.addMember());
+  await tapPin(page, 'Printer 4A');
+  await setOffline(page, true);
+  await pressButton(page, 'Report fault');
+
+  await pressButton(page, 'Printer 4A, choose something else');
+  await page.getByRole('searchbox').fill(' BIR');
+  await page.getByRole('radio', { name: 'Birch' }).click();
+
+  await expect(page.getByRole('button', { name: 'Birch, choose something else' })).toBeVisible();
+});
+
 test('a housekeeper sets a resource out of service from its sheet', async ({ office, openApp }) => {
   await office.addFurnishedFloor();
   const page = await openApp(await office.addMember({ role: 'housekeeper' }));

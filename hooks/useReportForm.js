@@ -5,6 +5,7 @@ import { showToast } from '../stores/overlayStore';
 import { isTextTooLong } from '../utils/faults';
 import { useCentreOnResource } from './useCentreOnResource';
 import { useDiscardGuard } from './useDiscardGuard';
+import { useIsPickingPhoto } from './usePhotoPicker';
 import { useReportQueue, useSubmitReport } from './useReportQueue';
 import { useTranslation } from './useTranslation';
 
@@ -18,6 +19,7 @@ export function useReportForm(initialValues, refusedReport) {
   const { device, haptics } = useServices();
   const centreOnResource = useCentreOnResource();
   const reportQueue = useReportQueue();
+  const isPickingPhoto = useIsPickingPhoto();
   const submission = useSubmitReport();
 
   const [id] = useState(() => refusedReport?.id ?? device.createId());
@@ -67,7 +69,7 @@ export function useReportForm(initialValues, refusedReport) {
     errorCode,
     changeValues,
     submitReport,
-    isValid: !isTextTooLong(values.description),
+    canSubmit: !isPickingPhoto && !isTextTooLong(values.description),
     isSubmitting: submission.isPending,
   };
 }

@@ -1,6 +1,7 @@
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './useApi';
 import { useIsOnline } from './useIsOnline';
+import { useResourcesByName } from './useResourcesByName';
 
 const MAX_MATCH_COUNT = 20;
 
@@ -13,19 +14,6 @@ function listCachedResources(queryClient) {
       const resources = queryClient.getQueryData(['floorResources', floor.id]) ?? [];
       return resources.map((resource) => ({ ...resource, floorName: floor.name }));
     });
-}
-
-function searchCachedResources(queryClient, text) {
-  const matches = listCachedResources(queryClient).filter(({ name }) =>
-    name.toLowerCase().includes(text.toLowerCase()),
-  );
-  return { items: matches.slice(0, MAX_MATCH_COUNT), hasMore: matches.length > MAX_MATCH_COUNT };
-}
-
-async function searchServerResources(api, text) {
-  const query = { q: text, limit: MAX_MATCH_COUNT };
-  const page = await api.get('/resources', { params: { query } });
-  return { items: page.items, hasMore: page.nextCursor !== null };
 }
 
 /** The resource that a report starts with, from the offline copy if it is there. */
@@ -42,13 +30,17 @@ export function useReportResource(resourceId) {
 
 /** Finds resources by name: on the server, or in the offline copy while offline. */
 export function useResourceMatches(text) {
-  const api = useApi();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  return useQuery({
-    queryKey: ['resources', 'matches', text, isOnline],
-    queryFn: () =>
-      isOnline ? searchServerResources(api, text) : searchCachedResources(queryClient, text),
-    placeholderData: keepPreviousData,
-  });
+  const query = useResourcesByName(text);
+  if (isOnline) return query;
+
+  const searchText = text.trim().toLowerCase();
+  const matches = listCachedResources(queryClient).filter(({ name }) =>
+    name.toLowerCase().includes(searchText),
+  );
+  return {
+    data: { items: matches.slice(0, MAX_MATCH_COUNT) },
+    hasNextPage: matches.length > MAX_MATCH_COUNT,
+  };
 }

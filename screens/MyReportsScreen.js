@@ -11,6 +11,7 @@ import { QueryList } from '../components/QueryList';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
 import { useMyReports } from '../hooks/useFaults';
+import { useIsOnline } from '../hooks/useIsOnline';
 import { useQueuedReports } from '../hooks/useReportQueue';
 import { useTranslation } from '../hooks/useTranslation';
 import { spacing } from '../styles/spacing';
@@ -32,6 +33,7 @@ function QueuedReports({ reports, hasSentReports }) {
 
 export function MyReportsScreen({ navigation }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const query = useMyReports();
   const queuedReports = useQueuedReports();
   const hasQueue = queuedReports.length > 0;
@@ -66,6 +68,7 @@ export function MyReportsScreen({ navigation }) {
           ) : null
         }
         emptyState={hasQueue ? null : emptyState}
+        {...(hasQueue && !isOnline && { ListEmptyComponent: null })}
       />
     </Screen>
   );

@@ -118,10 +118,10 @@ describe('Report fault', () => {
 });
 
 describe('My reports', () => {
-  async function openMyReports(queuedReports = []) {
+  async function openMyReports(queuedReports = [], path = 'reports') {
     const stored = { version: 1, state: { reports: queuedReports } };
     await AsyncStorage.setItem('floorspot.reportQueue', JSON.stringify(stored));
-    return renderApp({ server, path: 'reports' });
+    return renderApp({ server, path });
   }
 
   test('shows a status change and its note live', async () => {
@@ -187,5 +187,16 @@ describe('My reports', () => {
     await pressButton('Discard');
 
     expect(await screen.findByText('No reports yet')).toBeOnTheScreen();
+  });
+
+  test('signing out with an unsent report asks first, then deletes it', async () => {
+    await openMyReports([createQueuedReport({ refusalCode: 'not_found' })], 'settings');
+    await pressButton('Sign out');
+    await screen.findByText("1 fault report hasn't been sent. Signing out deletes it.");
+
+    await pressButton('Delete and sign out');
+
+    await waitFor(() => expect(server.findRequests('POST /auth/logout')).toHaveLength(1));
+    expect(getQueuedReports()).toEqual([]);
   });
 });

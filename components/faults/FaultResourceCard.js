@@ -2,11 +2,12 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { StyleSheet, View } from 'react-native';
 import { useCentreOnResource } from '../../hooks/useCentreOnResource';
 import { useTranslation } from '../../hooks/useTranslation';
-import { spacing } from '../../styles/spacing';
+import { radii, spacing } from '../../styles/spacing';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
+import { PlanThumbnail } from '../map/PlanThumbnail';
 import { Notice } from '../Notice';
 import { getResourceIcon } from '../resourceIcons';
 import { ServiceStatusButton } from './ServiceStatusButton';
@@ -23,6 +24,9 @@ export function FaultResourceCard({ resource, isStaff }) {
 
   return (
     <Card>
+      <View style={styles.thumbnail}>
+        <PlanThumbnail floorId={resource.floorId} resourceId={resource.id} height={110} />
+      </View>
       <ListRow
         leading={
           <IconTile icon={getResourceIcon(resource)} tone={isOutOfService ? 'neutral' : 'accent'} />
@@ -53,6 +57,7 @@ export function FaultResourceCard({ resource, isStaff }) {
 }
 
 const styles = StyleSheet.create({
+  thumbnail: { overflow: 'hidden', borderRadius: radii.tile },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.control },
   action: { flexGrow: 1, paddingHorizontal: spacing.control },
 });

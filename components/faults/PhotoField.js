@@ -35,6 +35,7 @@ export function PhotoField({ photo, onChange }) {
   return (
     <View style={styles.field}>
       <SectionHeader title={t('faults.photo.label')} />
+      {picker.isError && <PickerError error={picker.error} />}
       {photo ? (
         <View>
           <Image
@@ -68,7 +69,6 @@ export function PhotoField({ photo, onChange }) {
           ))}
         </View>
       )}
-      {picker.isError && <PickerError error={picker.error} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { useReportQueue } from '../../hooks/useReportQueue';
 import { useTranslation } from '../../hooks/useTranslation';
-import { requestConfirmation } from '../../stores/overlayStore';
+import { hideToast, requestConfirmation } from '../../stores/overlayStore';
 import { useReportQueueStore } from '../../stores/reportQueueStore';
 import { spacing } from '../../styles/spacing';
 import { Button } from '../Button';
@@ -22,6 +22,15 @@ export function QueuedReportCard({ report }) {
   const isSending = useReportQueueStore((state) => state.sendingIds.includes(report.id));
   const isRefused = report.refusalCode !== null;
   const waitingKey = report.photoName ? 'faults.queue.waitingWithPhoto' : 'faults.queue.waiting';
+
+  function editReport() {
+    // The refusal's toast would cover the form's header.
+    hideToast();
+    navigation.navigate('ReportFault', {
+      resourceId: report.resource.id,
+      queuedReportId: report.id,
+    });
+  }
 
   async function confirmDiscard() {
     const isConfirmed = await requestConfirmation({
@@ -53,12 +62,7 @@ export function QueuedReportCard({ report }) {
             isCompact
             icon={Pencil}
             label={t('faults.queue.edit')}
-            onPress={() =>
-              navigation.navigate('ReportFault', {
-                resourceId: report.resource.id,
-                queuedReportId: report.id,
-              })
-            }
+            onPress={editReport}
             style={styles.action}
           />
         )}

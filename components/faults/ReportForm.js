@@ -17,6 +17,7 @@ import { PhotoField } from './PhotoField';
 import { RefusalNotice } from './RefusalNotice';
 import { ResourceFaults } from './ResourceFaults';
 import { ResourceField } from './ResourceField';
+import { useKeepFieldVisible } from './useKeepFieldVisible';
 
 function ExistingFaults({ resource }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function ReportForm({ initialValues, refusedReport }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { values, changeValues, ...form } = useReportForm(initialValues, refusedReport);
+  const { scrollProps, wrapperProps, inputProps } = useKeepFieldVisible();
 
   const categoryOptions = FAULT_CATEGORIES.map((value) => ({
     value,
@@ -51,7 +53,7 @@ export function ReportForm({ initialValues, refusedReport }) {
       <Button
         label={t(isOnline ? 'faults.report.send' : 'faults.report.sendLater')}
         isLoading={form.isSubmitting}
-        disabled={!form.isValid}
+        disabled={!form.canSubmit}
         onPress={form.submitReport}
       />
     </>
@@ -63,7 +65,7 @@ export function ReportForm({ initialValues, refusedReport }) {
       offlineMessage={t('faults.report.offline')}
       footer={footer}
     >
-      <ScrollBody keyboardDismissMode="interactive">
+      <ScrollBody keyboardDismissMode="on-drag" {...scrollProps}>
         <ResourceField
           resource={values.resource}
           onChange={(resource) => changeValues({ resource })}
@@ -77,13 +79,16 @@ export function ReportForm({ initialValues, refusedReport }) {
             onChange={(category) => changeValues({ category })}
           />
         </View>
-        <CountedTextField
-          label={t('faults.report.description')}
-          placeholder={t('faults.report.placeholder')}
-          value={values.description}
-          readOnly={form.isSubmitting}
-          onChangeText={(description) => changeValues({ description })}
-        />
+        <View {...wrapperProps}>
+          <CountedTextField
+            {...inputProps}
+            label={t('faults.report.description')}
+            placeholder={t('faults.report.placeholder')}
+            value={values.description}
+            readOnly={form.isSubmitting}
+            onChangeText={(description) => changeValues({ description })}
+          />
+        </View>
         <PhotoField photo={values.photo} onChange={(photo) => changeValues({ photo })} />
       </ScrollBody>
     </Screen>

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useResourceMatches } from '../../hooks/useReportResources';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../styles/colors';
@@ -14,9 +13,9 @@ import { RowCard } from '../RowCard';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 
-function ResourceMatches({ matches, selectedId, onSelect }) {
+function ResourceMatches({ resources, hasMore, selectedId, onSelect }) {
   const { t } = useTranslation();
-  if (matches.items.length === 0) {
+  if (resources.length === 0) {
     return (
       <EmptyState
         isCompact
@@ -28,7 +27,7 @@ function ResourceMatches({ matches, selectedId, onSelect }) {
   }
   return (
     <>
-      {matches.items.map((resource) => (
+      {resources.map((resource) => (
         <OptionRow
           key={resource.id}
           icon={getResourceIcon(resource)}
@@ -38,7 +37,7 @@ function ResourceMatches({ matches, selectedId, onSelect }) {
           onPress={() => onSelect(resource)}
         />
       ))}
-      {matches.hasMore && (
+      {hasMore && (
         <AppText variant="caption" color={colors.textSecondary} align="center">
           {t('faults.picker.hasMore')}
         </AppText>
@@ -50,12 +49,14 @@ function ResourceMatches({ matches, selectedId, onSelect }) {
 function ResourceSearch(props) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const query = useResourceMatches(useDebouncedValue(text.trim()));
+  const query = useResourceMatches(text);
   return (
     <>
       <SearchField placeholder={t('faults.picker.search')} value={text} onChangeText={setText} />
       <QueryState query={query}>
-        {(matches) => <ResourceMatches matches={matches} {...props} />}
+        {({ items }) => (
+          <ResourceMatches resources={items} hasMore={query.hasNextPage} {...props} />
+        )}
       </QueryState>
     </>
   );

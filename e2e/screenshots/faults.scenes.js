@@ -1,5 +1,6 @@
 import { pressButton, setOffline } from '../support/app';
 import { chooseFile, PHOTO_PATH, reportFault } from '../support/faults';
+import { tapPin } from '../support/map';
 import { failRequests, stallRequests, test } from './scenes';
 
 const DESCRIPTION = 'Tray 2 jams on every double-sided job.';
@@ -65,6 +66,17 @@ test('queued report', async ({ office, openApp, capture, t }) => {
   await pressButton(page, t('faults.queue.edit'));
   await page.getByLabel(t('faults.report.description')).waitFor();
   await capture(page, 'faults-report-refused');
+});
+
+test('resource sheet', async ({ office, openApp, capture, t }) => {
+  const { printer } = await office.addFurnishedFloor();
+  for (const description of ['', DESCRIPTION.repeat(5), 'Out of toner.']) {
+    await reportFault(office.admin, printer, description);
+  }
+  const page = await openApp(office.admin);
+  await tapPin(page, printer.name);
+  await page.getByRole('button', { name: t('faults.service.remove') }).scrollIntoViewIfNeeded();
+  await capture(page, 'faults-sheet-staff');
 });
 
 test('my reports', async ({ server, openApp, capture }) => {
