@@ -2,10 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeError } from '../dev/server.fake';
 import { createChangedFault, createFault, PRINTER } from '../test/faultFixtures';
 import { createFloor } from '../test/fixtures';
+import { pressButton } from '../test/pressButton';
 import { createServer, renderApp } from '../test/renderApp';
 
 const PATCH_ROUTE = 'PATCH /faults/fault-1';
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function createFaultServer(role = 'housekeeper', faults = [createFault()]) {
   const server = createServer({ role });

@@ -9,10 +9,10 @@ import {
   PRINTER,
 } from '../test/faultFixtures';
 import { createResource } from '../test/fixtures';
+import { pressButton } from '../test/pressButton';
 import { createServer, renderApp } from '../test/renderApp';
 
 const createPage = (items) => ({ items, nextCursor: null });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const getQueuedReports = () => useReportQueueStore.getState().reports;
 
 let server;
