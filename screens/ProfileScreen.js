@@ -1,9 +1,8 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
+import { useEffect, useRef } from 'react';
 import { Avatar } from '../components/Avatar';
-import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
 import { getProfileFieldProps } from '../components/people/profileFields';
+import { RowCard } from '../components/RowCard';
 import { Screen } from '../components/Screen';
 import { ScrollBody } from '../components/ScrollBody';
 import { TextField } from '../components/TextField';
@@ -15,8 +14,6 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { useTranslation } from '../hooks/useTranslation';
 import { useUpdateMembership } from '../hooks/useUpdateMembership';
 import { showToast } from '../stores/overlayStore';
-import { colors } from '../styles/colors';
-import { spacing } from '../styles/spacing';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
@@ -26,6 +23,12 @@ export function ProfileScreen({ navigation }) {
   const update = useUpdateMembership();
   const { changes, hasChanges, getValue, setValue } = useEdits(membership);
   const markSaved = useDiscardGuard(hasChanges);
+
+  // The last field's message can lie behind the Save button or the keyboard.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    if (update.error?.details.fields?.phone) scrollRef.current.scrollToEnd();
+  }, [update.error]);
 
   function getFieldProps(name) {
     const isAsSubmitted = changes[name] === update.variables?.[name];
@@ -64,14 +67,12 @@ export function ProfileScreen({ navigation }) {
       subtitle={membership.organisation.name}
       footer={saveButton}
     >
-      <ScrollBody>
-        <View style={styles.identity}>
-          <Avatar name={getValue('displayName').trim() || membership.email} size={84} />
-          <AppText color={colors.textSecondary} align="center" style={styles.email}>
-            {membership.email}
-          </AppText>
-          <Badge label={t(`people.roles.${membership.role}`)} />
-        </View>
+      <ScrollBody ref={scrollRef}>
+        <RowCard
+          leading={<Avatar name={getValue('displayName').trim() || membership.email} size={60} />}
+          title={t(`people.roles.${membership.role}`)}
+          subtitle={membership.email}
+        />
         <TextField {...getFieldProps('displayName')} />
         <TextField {...getFieldProps('team')} />
         <TextField {...getFieldProps('phone')} hint={t('people.profile.phoneHint')} />
@@ -79,8 +80,3 @@ export function ProfileScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: spacing.control, paddingVertical: spacing.control },
-  email: { alignSelf: 'stretch' },
-});

@@ -10,7 +10,9 @@ export const useSessionStore = createPersistedStore(
   (set) => ({
     ...SIGNED_OUT,
     setToken: (token) => set({ token }),
-    setAccount: (account) => set({ account }),
+    // Storing `orgId` keeps the open organisation when an invitation adds another one.
+    setAccount: (account) =>
+      set(({ orgId }) => ({ account, orgId: selectMembership({ account, orgId })?.orgId ?? null })),
     selectOrganisation: (orgId) => set({ orgId }),
     clearSession: () => set(SIGNED_OUT),
   }),

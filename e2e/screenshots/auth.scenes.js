@@ -44,11 +44,12 @@ test('no membership', async ({ server, openApp, capture, t }) => {
   await capture(page, 'auth-invite-required');
 });
 
-test('membership look-up', async ({ office, openApp, capture }) => {
+test('membership look-up', async ({ office, openApp, capture, t }) => {
   const loadingPage = await openApp(office.admin, { prepare: stallRequests(/^\/me$/) });
   await capture(loadingPage, 'auth-lookup-loading');
 
   const failedPage = await openApp(office.admin, { prepare: failRequests(/^\/me$/) });
+  await expect(failedPage.getByText(t('common.loadFailed'))).toBeVisible();
   await capture(failedPage, 'auth-lookup-failed');
 });
 

@@ -1,4 +1,5 @@
 import { openTab, pressButton, setOffline } from '../support/app';
+import { expectCentredOn, tapPin } from '../support/map';
 import { createBooking, createOffice } from '../support/office';
 import { expect, failRequests, stallRequests, test } from './scenes';
 
@@ -30,21 +31,24 @@ test('people', async ({ server, openApp, capture, t }) => {
   await capture(page, 'people-list-offline');
 });
 
-test('people, loading and failed', async ({ office, openApp, capture }) => {
+test('people, loading and failed', async ({ office, openApp, capture, t }) => {
   const path = '/people';
   const loadingPage = await openApp(office.admin, { path, prepare: stallRequests(/^\/people/) });
   await capture(loadingPage, 'people-list-loading');
 
   const failedPage = await openApp(office.admin, { path, prepare: failRequests(/^\/people/) });
+  await expect(failedPage.getByText(t('common.loadFailed'))).toBeVisible();
   await capture(failedPage, 'people-list-failed');
 });
 
 test('people, empty filters', async ({ office, openApp, capture, t }) => {
   const page = await openApp(office.admin, { path: '/people' });
   await selectFilter(page, t('people.filters.inToday'));
+  await expect(page.getByText(t('people.empty.inToday.title'))).toBeVisible();
   await capture(page, 'people-list-nobody-in');
 
   await selectFilter(page, t('people.filters.myTeam'));
+  await expect(page.getByText(t('people.empty.myTeam.title'))).toBeVisible();
   await capture(page, 'people-list-no-team');
 });
 
@@ -58,7 +62,12 @@ test('people, long names', async ({ office, openApp, capture, t }) => {
   await capture(page, 'people-list-long-names');
 
   await pressButton(page, mapLabel);
+  await expectCentredOn(page, desk.name);
   await capture(page, 'people-map-colleague');
+
+  await tapPin(page, desk.name);
+  await expect(page.getByTestId('colleague-card')).toBeVisible();
+  await capture(page, 'people-sheet-colleague');
 });
 
 test('more', async ({ server, openApp, capture, t }) => {
@@ -74,6 +83,7 @@ test('organisation switcher', async ({ server, office, openApp, capture, t }) =>
   const otherOffice = await createOffice(server, 'Canal Works Cooperative');
   await otherOffice.addMember({ ...LONG_PROFILE, email: member.email, role: 'housekeeper' });
   const page = await openApp(member, { path: '/more' });
+  await expect(page.getByText(LONG_PROFILE.displayName)).toBeVisible();
   await capture(page, 'people-more-long-names');
 
   await pressButton(page, t('people.more.switchOrganisation'));
@@ -82,6 +92,7 @@ test('organisation switcher', async ({ server, office, openApp, capture, t }) =>
 
 test('profile', async ({ server, openApp, capture, t }) => {
   const page = await openApp(await server.signIn('employee@example.com'), { path: '/profile' });
+  await expect(page.getByText('employee@example.com')).toBeVisible();
   await capture(page, 'people-profile-filled');
 
   await page.getByLabel(t('people.profile.labels.phone')).fill('ask reception');
