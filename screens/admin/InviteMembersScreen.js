@@ -36,14 +36,7 @@ export function InviteMembersScreen() {
   }
 
   function sendInvitations() {
-    invitation.mutate(
-      { text, role, team },
-      {
-        onError(error) {
-          if (error.status !== 422) showError(error);
-        },
-      },
-    );
+    invitation.mutate({ text, role, team }, { onError: (error) => showError(error) });
   }
 
   function correctEntries(invalidText) {

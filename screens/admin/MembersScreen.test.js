@@ -20,6 +20,9 @@ const INVITEE = {
   hasSignedIn: false,
 };
 
+// A refusal shows beside its field, and in a toast because the field may be scrolled away.
+const FIELD_AND_TOAST_COUNT = 2;
+
 let server;
 
 beforeEach(() => {
@@ -103,7 +106,9 @@ describe('invitation', () => {
 
     await sendInvitations('ann@example.com');
 
-    expect(await screen.findByText(/more than 200 addresses/)).toBeOnTheScreen();
+    expect(await screen.findAllByText(/more than 200 addresses/)).toHaveLength(
+      FIELD_AND_TOAST_COUNT,
+    );
     expect(screen.getByLabelText('E-mail addresses')).toHaveDisplayValue('ann@example.com');
   });
 
@@ -159,7 +164,9 @@ describe('member', () => {
     await pressButton('Save');
     await pressButton('Give up role');
 
-    expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+    expect(await screen.findAllByText(/Make someone else an admin/)).toHaveLength(
+      FIELD_AND_TOAST_COUNT,
+    );
   });
 
   test('a cancelled removal sends nothing', async () => {

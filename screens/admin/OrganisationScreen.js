@@ -47,9 +47,7 @@ export function OrganisationScreen({ navigation, route }) {
         showToast(t('members.saved'));
         navigation.goBack();
       },
-      onError(error) {
-        if (!error.details.fields?.name) showError(error);
-      },
+      onError: (error) => showError(error),
     });
   }
 

@@ -3,14 +3,17 @@ import Copy from 'lucide-react-native/icons/copy';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import { StyleSheet, View } from 'react-native';
 import { useResendInvitation } from '../../../hooks/useAdminMembers';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { tones } from '../../../styles/colors';
+import { spacing } from '../../../styles/spacing';
+import { AppText } from '../../AppText';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { IconTile } from '../../IconTile';
-import { ListRow } from '../../ListRow';
 
 const STATUS_TILES = {
   invited: { icon: MailCheck, tone: 'success' },
@@ -42,16 +45,26 @@ function ResendButton({ membershipId, onResent }) {
 /** `result` is an `import('../../../api/client').Schemas['InvitationResult']`. */
 export function InvitationResultRow({ result, onResent }) {
   const { t } = useTranslation();
+  const { icon, tone } = STATUS_TILES[result.status];
   return (
     <Card>
-      <ListRow
-        leading={<IconTile {...STATUS_TILES[result.status]} size={40} />}
-        title={result.email ?? result.input}
-        subtitle={t(`members.results.statuses.${result.status}`)}
-      />
+      <View accessible style={styles.row}>
+        <IconTile icon={icon} tone={tone} size={36} />
+        <View style={styles.text}>
+          <AppText variant="label">{result.email ?? result.input}</AppText>
+          <AppText variant="caption" color={tones[tone].color}>
+            {t(`members.results.statuses.${result.status}`)}
+          </AppText>
+        </View>
+      </View>
       {result.status === 'emailNotSent' && (
         <ResendButton membershipId={result.membershipId} onResent={onResent} />
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.card },
+  text: { flex: 1, gap: 1 },
+});

@@ -66,9 +66,7 @@ export function MemberForm({ member, onRefresh }) {
         showToast(t('members.saved'));
         closeScreen({ isLeavingAdmin: isSteppingDown });
       },
-      onError(error) {
-        if (!error.details.fields && error.code !== 'last_admin') showError(error);
-      },
+      onError: (error) => showError(error),
     });
   }
 
