@@ -2,8 +2,8 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from starlette_compress import CompressMiddleware
 
 from floorspot.clock import Clock
 from floorspot.context import AppContext, create_context
@@ -43,7 +43,7 @@ def create_app(
     # Each middleware wraps those added before it.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(PayloadTooLargeMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
+    app.add_middleware(CompressMiddleware, minimum_size=1024, zstd_level=1, brotli_quality=2)
     app.add_middleware(ServerTimeMiddleware, clock=clock)
     return app
 

@@ -53,8 +53,11 @@ def test_oversized_body_gives_413(client, content):
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
 
 
-def test_large_response_is_compressed(client):
-    assert client.get("/openapi.json").headers["Content-Encoding"] == "gzip"
+@pytest.mark.parametrize("encoding", ["zstd", "br", "gzip"])
+def test_large_response_is_compressed(client, encoding):
+    response = client.get("/openapi.json", headers={"Accept-Encoding": encoding})
+
+    assert response.headers["Content-Encoding"] == encoding
 
 
 def test_product_app_has_no_dev_routes(client):
