@@ -1,4 +1,4 @@
-import { getLocalDate } from '../utils/time';
+import { countDays, getLocalDate } from '../utils/time';
 import { useNow, useOfficeTime } from './useClock';
 import { useTranslation } from './useTranslation';
 
@@ -10,7 +10,9 @@ export function useBookLabel() {
 
   return function formatBookLabel(range) {
     if (range.start <= now) return t('bookings.bookNow', { time: formatTime(range.end) });
-    const isToday = getLocalDate(range.start, timezone) === today;
-    return t('bookings.bookRange', { time: isToday ? formatRange(range) : formatDayRange(range) });
+    const dayCount = countDays(today, getLocalDate(range.start, timezone));
+    if (dayCount === 1) return t('bookings.bookTomorrow', { time: formatRange(range) });
+    const time = dayCount === 0 ? formatRange(range) : formatDayRange(range);
+    return t('bookings.bookRange', { time });
   };
 }

@@ -1,5 +1,5 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { getServerTime } from '../stores/clockStore';
 import { requestConfirmation, showToast } from '../stores/overlayStore';
 import { serializeRequestRange } from '../utils/bookings/requestRange';
@@ -10,10 +10,21 @@ import { useOfficeTime } from './useClock';
 import { useErrorToast } from './useErrorToast';
 import { useTranslation } from './useTranslation';
 
+function useIsMountedRef() {
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+  return isMountedRef;
+}
+
 /**
  * The booking flow of every entry point. `bookResource(resource, range)` ends in `onBooked(booking)`,
  * in the question "Switch desk?", in an error toast, or in `conflict`: the `{resource, range}` that
- * someone else has just taken.
+ * someone else has just taken. An answer that arrives after the caller has closed is a toast.
  */
 export function useBookingFlow({ onBooked }) {
   const { t } = useTranslation();
@@ -21,6 +32,7 @@ export function useBookingFlow({ onBooked }) {
   const showError = useErrorToast();
   const createMutation = useCreateBooking();
   const switchMutation = useSwitchDesk();
+  const isMountedRef = useIsMountedRef();
   const [pendingResourceId, setPendingResourceId] = useState(null);
   const [conflict, setConflict] = useState(null);
 
@@ -29,7 +41,8 @@ export function useBookingFlow({ onBooked }) {
     try {
       const booking = await request.mutation.mutateAsync(request.variables);
       setConflict(null);
-      onBooked(booking);
+      if (isMountedRef.current) onBooked(booking);
+      else showToast(t('bookings.isYours', { name: booking.resource.name }));
     } catch (error) {
       handleRefusal(error, request);
     } finally {
@@ -45,8 +58,10 @@ export function useBookingFlow({ onBooked }) {
       showError(error, () => submitRequest(request));
     } else if (error.details.isOwnBooking) {
       showToast(t('bookings.conflict.ownBooking', { name: resource.name }), { tone: 'warning' });
-    } else {
+    } else if (isMountedRef.current) {
       setConflict({ resource, range });
+    } else {
+      showError(error);
     }
   }
 

@@ -17,8 +17,9 @@ import { BookButton } from './BookButton';
 
 function AlternativeRow({ result: { resource, distanceM }, buildingId, range, flow }) {
   const { t } = useTranslation();
+  const distance = formatDistance(distanceM, t);
   const subtitle = joinDetails(
-    formatDistance(distanceM, t) ?? formatLocation(resource, buildingId),
+    distance ? t('bookings.alternatives.distance', { distance }) : formatLocation(resource, buildingId),
     formatCapacity(resource, t),
     resource.attributes.map((attribute) => formatAttribute(attribute, t)).join(', '),
   );

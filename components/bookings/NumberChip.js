@@ -6,8 +6,11 @@ import { Chip, ChipRow } from '../Chip';
 import { Sheet } from '../Sheet';
 import { Stepper } from '../Stepper';
 
-/** Shows `value` and opens a sheet with `presets` and a stepper. `limits` is `{min, max, step}`. */
-export function NumberChip({ title, icon, value, presets, limits, formatValue, onChange }) {
+/**
+ * Shows `value` and opens a sheet with `question`, `presets` and a stepper.
+ * `limits` is `{min, max, step}`.
+ */
+export function NumberChip({ title, question, icon, value, presets, limits, formatValue, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
@@ -26,7 +29,7 @@ export function NumberChip({ title, icon, value, presets, limits, formatValue, o
         aria-label={`${title}: ${label}`}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>
+      <Sheet isOpen={isOpen} title={question} onClose={closeSheet}>
         <ChipRow>
           {presets.map((preset) => (
             <Chip
@@ -39,7 +42,7 @@ export function NumberChip({ title, icon, value, presets, limits, formatValue, o
           ))}
         </ChipRow>
         <Card>
-          <Stepper label={label} value={value} valueLabel="" {...limits} onChange={onChange} />
+          <Stepper label={title} value={value} valueLabel={label} {...limits} onChange={onChange} />
         </Card>
         <Button label={t('common.done')} onPress={closeSheet} />
       </Sheet>

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOfficeTime } from '../../hooks/useClock';
 import { useTranslation } from '../../hooks/useTranslation';
 import { tones } from '../../styles/colors';
@@ -14,11 +15,14 @@ import { OfflineNotice } from './OfflineNotice';
 export function OwnBookingCard({ booking }) {
   const { t } = useTranslation();
   const { formatDayRange, formatTimezoneNote } = useOfficeTime();
+  const title = t('bookings.isYours', { name: booking.resource.name });
+  useAnnouncement(title);
+
   return (
     <Card testID="own-booking" style={styles.card}>
       <ListRow
         leading={<IconTile icon={CircleCheck} tone="success" size={40} />}
-        title={t('bookings.isYours', { name: booking.resource.name })}
+        title={title}
         subtitle={joinDetails(formatDayRange(booking), formatTimezoneNote(booking.start))}
       />
       <OfflineNotice />

@@ -1,6 +1,7 @@
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useBookingFlow } from '../../hooks/useBookingFlow';
+import { useBookLabel } from '../../hooks/useBookLabel';
 import { useNow, useOfficeTime } from '../../hooks/useClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShowBooking } from '../../hooks/useShowBooking';
@@ -12,61 +13,51 @@ import { ConflictSheet } from './Conflict';
 import { OfflineNotice } from './OfflineNotice';
 import { TimezoneNote } from './TimezoneNote';
 
-function useRefusalTexts({ resource, nextAvailableAt, offer, isOtherBuilding }) {
+function useRefusalMessage({ resource, nextAvailableAt, isOtherBuilding }) {
   const { t } = useTranslation();
-  const { timezone, today, formatTime, formatDayTime, formatDuration } = useOfficeTime();
-  const now = useNow();
-  const formatStart = (instant) =>
-    getLocalDate(instant, timezone) === today ? formatTime(instant) : formatDayTime(instant);
-
+  const { formatTime, formatDuration } = useOfficeTime();
+  const delay = parseInstant(nextAvailableAt) - useNow();
   const { name, floorName, buildingName } = resource;
   const location = isOtherBuilding ? `${floorName}, ${buildingName}` : floorName;
-  const delay = parseInstant(nextAvailableAt) - now;
-  const message =
-    delay < MINUTE
-      ? t('bookings.panic.freeNow', { name, location })
-      : t('bookings.panic.nextFree', {
-          name,
-          location,
-          time: formatStart(nextAvailableAt),
-          duration: formatDuration(delay),
-        });
-  if (!offer) return { message };
 
-  const offerLabel =
-    parseInstant(offer.start) <= now
-      ? t('bookings.panic.bookNow', { name })
-      : t('bookings.panic.bookAt', { name, time: formatStart(offer.start) });
-  return { message, offerLabel };
+  if (isOtherBuilding && delay < MINUTE) return t('bookings.panic.freeNow', { name, location });
+  const time = formatTime(nextAvailableAt);
+  const duration = formatDuration(Math.max(delay, MINUTE));
+  return t('bookings.panic.nextFree', { name, location, time, duration });
+}
+
+function OfferButton({ resource, range, flow, onDone }) {
+  const { t } = useTranslation();
+  const { timezone, today, formatTime } = useOfficeTime();
+  const formatBookLabel = useBookLabel();
+  const isOnline = useIsOnline();
+  const isLaterToday = range.start > useNow() && getLocalDate(range.start, timezone) === today;
+  const values = { name: resource.name, time: formatTime(range.start) };
+
+  async function bookOffer() {
+    await flow.bookResource(resource, range);
+    onDone();
+  }
+
+  return (
+    <Button
+      label={isLaterToday ? t('bookings.panic.bookAt', values) : formatBookLabel(range)}
+      disabled={!isOnline}
+      isLoading={flow.pendingResourceId !== null}
+      onPress={bookOffer}
+    />
+  );
 }
 
 function NoRoomFreeDialog({ details, flow, onClose }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { message, offerLabel } = useRefusalTexts(details);
-
-  async function bookOffer() {
-    await flow.bookResource(details.resource, parseRange(details.offer));
-    onClose();
-  }
-
+  const message = useRefusalMessage(details);
+  const { resource, offer, nextAvailableAt } = details;
   return (
-    <Dialog
-      icon={Hourglass}
-      title={t('bookings.panic.noneFree')}
-      message={message}
-      onClose={onClose}
-    >
-      <TimezoneNote instant={details.nextAvailableAt} align="center" />
+    <Dialog icon={Hourglass} title={t('bookings.panic.noneFree')} message={message} onClose={onClose}>
+      <TimezoneNote instant={nextAvailableAt} align="center" />
       <OfflineNotice />
-      {offerLabel && (
-        <Button
-          label={offerLabel}
-          disabled={!isOnline}
-          isLoading={flow.pendingResourceId !== null}
-          onPress={bookOffer}
-        />
-      )}
+      {offer && <OfferButton resource={resource} range={parseRange(offer)} flow={flow} onDone={onClose} />}
       <Button variant="text" label={t('bookings.notNow')} onPress={onClose} />
     </Dialog>
   );

@@ -77,7 +77,8 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
         />
         <NumberChip
           title={t('bookings.search.duration')}
-          icon={Timer}
+          question={t('bookings.search.durationQuestion')}
+icon={Timer}
           value={range.end - range.start}
           presets={DURATION_PRESETS}
           limits={DURATION_LIMITS}
@@ -87,7 +88,8 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
         {type === 'room' && (
           <NumberChip
             title={t('bookings.search.people')}
-            icon={Users}
+            question={t('bookings.search.peopleQuestion')}
+icon={Users}
             value={criteria.minCapacity}
             presets={CAPACITY_PRESETS}
             limits={CAPACITY_LIMITS}

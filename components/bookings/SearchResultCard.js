@@ -25,15 +25,12 @@ function getResultStatus({ resource, isFree }, busy, range) {
   return status.state === 'free' && !isFree ? { state: 'booked' } : status;
 }
 
-/** The attributes that match the mood come first, in green. */
+/** The attributes that match the mood, in green, or else all attributes. */
 function AttributeBadges({ attributes, matchedAttributes }) {
   const { t } = useTranslation();
-  return [...new Set([...matchedAttributes, ...attributes])].map((attribute) => (
-    <Badge
-      key={attribute}
-      label={formatAttribute(attribute, t)}
-      tone={matchedAttributes.includes(attribute) ? 'success' : 'neutral'}
-    />
+  const hasMatch = matchedAttributes.length > 0;
+  return (hasMatch ? matchedAttributes : attributes).map((attribute) => (
+    <Badge key={attribute} label={formatAttribute(attribute, t)} tone={hasMatch ? 'success' : 'neutral'} />
   ));
 }
 
