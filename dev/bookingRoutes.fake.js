@@ -81,7 +81,8 @@ export function addBookingRoutes(server, { floor, resources }) {
   function bookAnyRoom() {
     const range = { start: getNow(), end: getNow() + PANIC_DURATION };
     const [freeRoom] = listFreeResults('room', range);
-    if (freeRoom) return bookings.addBooking({ resource: freeRoom.resource, range, source: 'panic' });
+    if (freeRoom)
+      return bookings.addBooking({ resource: freeRoom.resource, range, source: 'panic' });
 
     const [busyRoom] = listResults('room', range);
     if (!busyRoom) throw new FakeError(409, 'no_rooms');
@@ -104,7 +105,10 @@ export function addBookingRoutes(server, { floor, resources }) {
     'GET /resources/{id}/alternatives': listAlternatives,
     'GET /bookings': listBookings,
     'POST /bookings': ({ body }) =>
-      bookings.addBooking({ resource: findResource(body.resourceId), range: parseRequestRange(body) }),
+      bookings.addBooking({
+        resource: findResource(body.resourceId),
+        range: parseRequestRange(body),
+      }),
     'POST /bookings/panic': bookAnyRoom,
     'POST /bookings/{id}/checkin': (request) => bookings.checkIn(findBooking(request)),
     'POST /bookings/{id}/extend': (request) => bookings.extendBooking(findBooking(request)),

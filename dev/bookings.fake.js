@@ -59,7 +59,10 @@ export function createFakeBookings(getNow) {
   }
 
   function extendBooking(booking) {
-    const range = { start: parseInstant(booking.start), end: parseInstant(booking.end) + EXTENSION };
+    const range = {
+      start: parseInstant(booking.start),
+      end: parseInstant(booking.end) + EXTENSION,
+    };
     requireFree({ ...booking, range }, booking);
     return Object.assign(booking, serializeRange(range));
   }

@@ -62,7 +62,10 @@ test('acceptance check 3: an overlapping request is "Just taken"', async ({ offi
   expect(await fetchBookings(firstMember)).toHaveLength(1);
 });
 
-test("another member's booking updates pin and sheet but not the range", async ({ office, openApp }) => {
+test("another member's booking updates pin and sheet but not the range", async ({
+  office,
+  openApp,
+}) => {
   const { desk, otherDesk } = await office.addFurnishedFloor();
   const member = await office.addMember();
   const page = await openApp(member);
@@ -108,7 +111,11 @@ test('Switch desk moves the booking to the new desk', async ({ office, openApp }
   expect(items).toMatchObject([{ resourceId: desk.id, state: 'checkedIn' }]);
 });
 
-test('acceptance check 6: a booking without check-in is released', async ({ server, office, openApp }) => {
+test('acceptance check 6: a booking without check-in is released', async ({
+  server,
+  office,
+  openApp,
+}) => {
   const { desk } = await office.addFurnishedFloor();
   const member = await office.addMember();
   await createBooking(member, desk, '09:00', '17:00');
@@ -125,7 +132,10 @@ test('acceptance check 6: a booking without check-in is released', async ({ serv
   await expect(getCard(page, desk.name)).toContainText('No check-in');
 });
 
-test('acceptance check 10: offline, Book is disabled and bookings stay', async ({ office, openApp }) => {
+test('acceptance check 10: offline, Book is disabled and bookings stay', async ({
+  office,
+  openApp,
+}) => {
   const { desk, room } = await office.addFurnishedFloor();
   const member = await office.addMember();
   await createBooking(member, room, '14:00', '15:00');

@@ -74,7 +74,11 @@ test('acceptance check 4: the panic button books a room', async ({ server, offic
   ]);
 });
 
-test('acceptance check 5: with every room booked, the next is offered', async ({ server, office, openApp }) => {
+test('acceptance check 5: with every room booked, the next is offered', async ({
+  server,
+  office,
+  openApp,
+}) => {
   const { room } = await office.addFurnishedFloor();
   const member = await office.addMember();
   await createBooking(office.admin, room, '08:00', '10:00');

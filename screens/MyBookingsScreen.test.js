@@ -56,7 +56,11 @@ test('Extend says when the next 30 minutes are taken', async () => {
 
 test('Add to calendar passes the booking to the calendar', async () => {
   const addEvent = jest.fn(async () => 'saved');
-  await renderApp({ server: createOfficeWithDesk().server, path, services: { calendar: { addEvent } } });
+  await renderApp({
+    server: createOfficeWithDesk().server,
+    path,
+    services: { calendar: { addEvent } },
+  });
 
   await pressButton('Add to calendar');
 
@@ -96,5 +100,7 @@ test('Book again opens the sheet at the same time on the next day that works', a
   await pressButton(/^Book tomorrow/);
 
   await screen.findByText('Birch is yours');
-  expect(server.findRequests('POST /bookings')[0].body.start).toBe(getBerlinTime('09:00', TOMORROW));
+  expect(server.findRequests('POST /bookings')[0].body.start).toBe(
+    getBerlinTime('09:00', TOMORROW),
+  );
 });

@@ -19,7 +19,9 @@ function AlternativeRow({ result: { resource, distanceM }, buildingId, range, fl
   const { t } = useTranslation();
   const distance = formatDistance(distanceM, t);
   const subtitle = joinDetails(
-    distance ? t('bookings.alternatives.distance', { distance }) : formatLocation(resource, buildingId),
+    distance
+      ? t('bookings.alternatives.distance', { distance })
+      : formatLocation(resource, buildingId),
     formatCapacity(resource, t),
     resource.attributes.map((attribute) => formatAttribute(attribute, t)).join(', '),
   );

@@ -41,7 +41,15 @@ export function BookingForm({
       <RangeChips type={resource.type} selection={selection} />
       <TimezoneNote instant={range.start} />
       {children}
-      {flow.pendingResourceId === null && <DayNotice selection={selection} type={resource.type} ownBookings={ownBookings} onShowBooking={onShowBooking} onShowAlternatives={onShowAlternatives} />}
+      {flow.pendingResourceId === null && (
+        <DayNotice
+          selection={selection}
+          type={resource.type}
+          ownBookings={ownBookings}
+          onShowBooking={onShowBooking}
+          onShowAlternatives={onShowAlternatives}
+        />
+      )}
       <Button
         testID="book-button"
         label={formatBookLabel(range)}

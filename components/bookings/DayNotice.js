@@ -20,7 +20,11 @@ export function DayNotice({ type, selection, ownBookings, onShowBooking, onShowA
 
   if (!busy) {
     const action = { label: t('common.retry'), onPress: () => dayQuery.refetch() };
-    return dayQuery.isError && <Notice message={t('bookings.sheet.availabilityFailed')} action={action} />;
+    return (
+      dayQuery.isError && (
+        <Notice message={t('bookings.sheet.availabilityFailed')} action={action} />
+      )
+    );
   }
 
   const overlap = busy.find((interval) => hasOverlap(interval, range));

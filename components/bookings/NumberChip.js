@@ -10,7 +10,16 @@ import { Stepper } from '../Stepper';
  * Shows `value` and opens a sheet with `question`, `presets` and a stepper.
  * `limits` is `{min, max, step}`.
  */
-export function NumberChip({ title, question, icon, value, presets, limits, formatValue, onChange }) {
+export function NumberChip({
+  title,
+  question,
+  icon,
+  value,
+  presets,
+  limits,
+  formatValue,
+  onChange,
+}) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);

@@ -54,10 +54,17 @@ function NoRoomFreeDialog({ details, flow, onClose }) {
   const message = useRefusalMessage(details);
   const { resource, offer, nextAvailableAt } = details;
   return (
-    <Dialog icon={Hourglass} title={t('bookings.panic.noneFree')} message={message} onClose={onClose}>
+    <Dialog
+      icon={Hourglass}
+      title={t('bookings.panic.noneFree')}
+      message={message}
+      onClose={onClose}
+    >
       <TimezoneNote instant={nextAvailableAt} align="center" />
       <OfflineNotice />
-      {offer && <OfferButton resource={resource} range={parseRange(offer)} flow={flow} onDone={onClose} />}
+      {offer && (
+        <OfferButton resource={resource} range={parseRange(offer)} flow={flow} onDone={onClose} />
+      )}
       <Button variant="text" label={t('bookings.notNow')} onPress={onClose} />
     </Dialog>
   );

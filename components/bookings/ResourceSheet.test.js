@@ -41,7 +41,10 @@ test("at 23:50 the default ends at tomorrow's first booking", async () => {
 
 test('a booking from 22:00 to 02:00 is on the timeline of both days', async () => {
   const { server, bookings } = createOffice();
-  const range = parseRange({ start: getBerlinTime('22:00'), end: getBerlinTime('02:00', TOMORROW) });
+  const range = parseRange({
+    start: getBerlinTime('22:00'),
+    end: getBerlinTime('02:00', TOMORROW),
+  });
   bookings.addBooking({ resource: room, range, userId: 'user-2' });
   await openSheet(server, room);
   expect(await screen.findByLabelText('Timeline: booked 22:00 – 02:00')).toBeOnTheScreen();

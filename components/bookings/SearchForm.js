@@ -78,7 +78,7 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
         <NumberChip
           title={t('bookings.search.duration')}
           question={t('bookings.search.durationQuestion')}
-icon={Timer}
+          icon={Timer}
           value={range.end - range.start}
           presets={DURATION_PRESETS}
           limits={DURATION_LIMITS}
@@ -89,7 +89,7 @@ icon={Timer}
           <NumberChip
             title={t('bookings.search.people')}
             question={t('bookings.search.peopleQuestion')}
-icon={Users}
+            icon={Users}
             value={criteria.minCapacity}
             presets={CAPACITY_PRESETS}
             limits={CAPACITY_LIMITS}

@@ -30,7 +30,11 @@ function AttributeBadges({ attributes, matchedAttributes }) {
   const { t } = useTranslation();
   const hasMatch = matchedAttributes.length > 0;
   return (hasMatch ? matchedAttributes : attributes).map((attribute) => (
-    <Badge key={attribute} label={formatAttribute(attribute, t)} tone={hasMatch ? 'success' : 'neutral'} />
+    <Badge
+      key={attribute}
+      label={formatAttribute(attribute, t)}
+      tone={hasMatch ? 'success' : 'neutral'}
+    />
   ));
 }
 

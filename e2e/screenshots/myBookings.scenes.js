@@ -41,7 +41,9 @@ test('upcoming and past bookings', async ({ server, office, openApp, capture, t 
 test('no bookings to show', async ({ office, openApp, capture, t }) => {
   const member = await office.addMember();
   const emptyPage = await openApp(member, { path: `${path}?notice=resourceDeleted` });
-  await expect(emptyPage.getByText(t('bookings.list.emptyTitle.upcoming'), { exact: true })).toBeVisible();
+  await expect(
+    emptyPage.getByText(t('bookings.list.emptyTitle.upcoming'), { exact: true }),
+  ).toBeVisible();
   await capture(emptyPage, 'bookings-empty');
 
   const loadingPage = await openApp(member, { path, prepare: stallRequests(/\/bookings$/) });

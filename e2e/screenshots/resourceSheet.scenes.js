@@ -32,7 +32,14 @@ async function reportFault(member, resource, description) {
 test('a room, before and after booking', async ({ office, openApp, capture, t }) => {
   const { member, colleague, addResource } = await createScene(office);
   const attributes = ['screen', 'whiteboard', 'video'];
-  const room = await addResource({ type: 'room', name: 'Birch', x: 12, y: 3, capacity: 6, attributes });
+  const room = await addResource({
+    type: 'room',
+    name: 'Birch',
+    x: 12,
+    y: 3,
+    capacity: 6,
+    attributes,
+  });
   await createBooking(colleague, room, '11:30', '12:30');
   await createBooking(colleague, room, '14:00', '15:30');
   await reportFault(colleague, room, 'HDMI cable missing');

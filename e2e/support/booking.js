@@ -7,7 +7,9 @@ export function getBookButton(page) {
 
 /** Returns the visible card of the search result or booking `name`. */
 export function getCard(page, name) {
-  return page.getByTestId(/^(search-result|booking-card)$/).filter({ hasText: name, visible: true });
+  return page
+    .getByTestId(/^(search-result|booking-card)$/)
+    .filter({ hasText: name, visible: true });
 }
 
 export function selectOption(page, name) {
@@ -29,5 +31,9 @@ export async function chooseTimes(page, startTime, endTime) {
 /** Returns the bookings of `member` from the API, newest first, with normalised times. */
 export async function fetchBookings(member) {
   const { items } = await member.get('/bookings?mine=1');
-  return items.map((booking) => ({ ...booking, start: new Date(booking.start).toISOString(), end: new Date(booking.end).toISOString() }));
+  return items.map((booking) => ({
+    ...booking,
+    start: new Date(booking.start).toISOString(),
+    end: new Date(booking.end).toISOString(),
+  }));
 }

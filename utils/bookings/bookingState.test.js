@@ -1,7 +1,13 @@
 import { desk, getBerlinRange, room } from '../../test/bookingOffice';
 import { TODAY, TOMORROW, createBooking, getBerlinTime } from '../../test/fixtures';
 import { parseInstant } from '../time';
-import { canCheckIn, createDayRows, findViewedBooking, isActive, mergeBooking } from './bookingState';
+import {
+  canCheckIn,
+  createDayRows,
+  findViewedBooking,
+  isActive,
+  mergeBooking,
+} from './bookingState';
 
 const timezone = 'Europe/Berlin';
 const getTime = (time) => parseInstant(getBerlinTime(time));
@@ -71,7 +77,11 @@ describe('createDayRows', () => {
     ).map(({ date }) => date);
 
   test('heads each local day once', () => {
-    const starts = [getBerlinTime('09:00'), getBerlinTime('23:45'), getBerlinTime('00:15', TOMORROW)];
+    const starts = [
+      getBerlinTime('09:00'),
+      getBerlinTime('23:45'),
+      getBerlinTime('00:15', TOMORROW),
+    ];
 
     expect(listDates(starts)).toEqual([TODAY, null, TOMORROW]);
   });

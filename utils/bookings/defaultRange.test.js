@@ -30,7 +30,10 @@ describe('getDefaultRange', () => {
   });
 
   test('at 23:50 it crosses midnight', () => {
-    expect(getRangeAt('23:50')).toEqual({ start: getTime('23:45'), end: getTime('00:45', TOMORROW) });
+    expect(getRangeAt('23:50')).toEqual({
+      start: getTime('23:45'),
+      end: getTime('00:45', TOMORROW),
+    });
   });
 
   test('starts at the first step after a booking that ends between steps', () => {
