@@ -2,10 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeError } from '../dev/server.fake';
 import { createOffice, desk, projector, room } from '../test/bookingOffice';
 import { TOMORROW, getBerlinTime } from '../test/fixtures';
+import { pressButton } from '../test/pressButton';
 import { renderApp } from '../test/renderApp';
 
 const path = 'find';
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 const getLastSearch = (server) => server.findRequests('GET /resources/search').at(-1).query;
 

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOffice, desk, getBerlinRange, room } from '../test/bookingOffice';
 import { TOMORROW, getBerlinTime } from '../test/fixtures';
+import { pressButton } from '../test/pressButton';
 import { renderApp } from '../test/renderApp';
 import { parseRange } from '../utils/time';
 
 const path = 'bookings';
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function createOfficeWithDesk(time) {
   const office = createOffice({ time });

@@ -4,16 +4,16 @@ import { useClockStore } from '../../stores/clockStore';
 import { useMapStore } from '../../stores/mapStore';
 import { createOffice, desk, otherDesk, room } from '../../test/bookingOffice';
 import { TOMORROW, getBerlinTime } from '../../test/fixtures';
+import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
 import { parseInstant, parseRange } from '../../utils/time';
 
 const findButton = (name) => screen.findByRole('button', { name, busy: false });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 
 async function openSheet(server, resource) {
   await renderApp({ server });
-  await screen.findByText('Floor 4');
-  act(() => useMapStore.getState().focusResource(resource, { shouldOpenSheet: true }));
+  await screen.findByRole('button', { name: /\d+ free · Change floor/ });
+  await act(() => useMapStore.getState().focusResource(resource, { shouldOpenSheet: true }));
 }
 
 test("booking from now leaves the start to the server's clock and checks in", async () => {
@@ -86,13 +86,19 @@ test('Retry after an unanswered request reuses the idempotency key', async () =>
 
 test('a refusal that arrives after the sheet has closed is still shown', async () => {
   const { server } = createOffice();
-  server.setRoute('POST /bookings', () => {
-    act(() => useMapStore.setState({ selectedResourceId: null }));
-    throw new FakeError(409, 'resource_conflict', { isOwnBooking: false });
-  });
+  let rejectRequest;
+  server.setRoute(
+    'POST /bookings',
+    () =>
+      new Promise((resolve, reject) => {
+        rejectRequest = reject;
+      }),
+  );
   await openSheet(server, desk);
-
   await pressButton(/^Book till/);
+  await act(() => useMapStore.getState().selectResource(null));
+
+  await act(async () => rejectRequest(new FakeError(409, 'resource_conflict')));
 
   expect(await screen.findByText('Someone else has just booked this.')).toBeOnTheScreen();
 });

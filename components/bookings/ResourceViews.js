@@ -114,7 +114,9 @@ function AlternativesView({ resource, view, flow }) {
 function OutOfServiceView({ resource, range, overview, view: { booking }, flow }) {
   const { t } = useTranslation();
   const searchedRange = useSearchedRange(resource, booking ? parseRange(booking) : range);
-  const message = booking ? t('bookings.outOfService.holder') : t('bookings.outOfService.other');
+  const message = booking
+    ? t('bookings.outOfService.holder')
+    : t('bookings.outOfService.unbookable');
   return (
     <>
       <Notice tone={booking ? 'warning' : 'neutral'} icon={Ban} message={message} />
