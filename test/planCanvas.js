@@ -1,15 +1,23 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PlanCanvas } from '../components/map/PlanCanvas';
 import { ServicesContext } from '../context/ServicesContext';
 
-export const CANVAS_SIZE = { width: 390, height: 600 };
+const CANVAS_SIZE = { width: 390, height: 600 };
 
-const MOVE_EVENT_COUNT = 60;
+const MOVE_EVENT_COUNT = 20;
+const FRAME_DURATION = 16;
 const TRANSITION_DURATION = 600;
+
+let commitCount = 0;
+
+function countCommit() {
+  commitCount += 1;
+}
 
 /** Advances Jest's fake timers frame by frame, so that React renders between frames. */
 export async function advanceTime(duration = TRANSITION_DURATION) {
@@ -18,10 +26,7 @@ export async function advanceTime(duration = TRANSITION_DURATION) {
   }
 }
 
-/**
- * Renders a measured `PlanCanvas`; fake timers must be on. Returns `setProps` and `onCommit`, a
- * mock that is called for each React commit.
- */
+/** Renders a measured `PlanCanvas`. Jest's fake timers must be on. */
 export async function renderPlanCanvas({ downloadFile = async () => 'file:///plan', ...props }) {
   const services = {
     device: { languageCodes: ['en'] },
@@ -30,11 +35,10 @@ export async function renderPlanCanvas({ downloadFile = async () => 'file:///pla
     network: { apiUrl: 'http://floorspot.test' },
   };
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
-  const onCommit = jest.fn();
   const createElement = (overrides) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <Profiler id="plan" onRender={onCommit}>
+        <Profiler id="plan" onRender={countCommit}>
           <PlanCanvas {...props} {...overrides} />
         </Profiler>
       </QueryClientProvider>
@@ -49,24 +53,39 @@ export async function renderPlanCanvas({ downloadFile = async () => 'file:///pla
     screen.rerender(createElement(overrides));
     await advanceTime();
   }
-  return { setProps, onCommit };
+  return { setProps };
 }
 
-function createMoveEvents(createEvent) {
-  const moves = Array.from({ length: MOVE_EVENT_COUNT }, (_, index) => ({
-    state: State.ACTIVE,
-    ...createEvent((index + 1) / MOVE_EVENT_COUNT),
-  }));
-  return [{ state: State.BEGAN, ...createEvent(0) }, { state: State.ACTIVE, ...createEvent(0) }, ...moves];
-}
+/**
+ * Sends the native events of one continuous gesture and returns the number of React commits
+ * before its end. Each event has its own `act`, because one `act` would batch the commits.
+ */
+async function performGesture(testId, createEvent) {
+  const { handlerTag } = getByGestureTestId(testId);
+  const sendEvent = (name, progress, states) =>
+    act(async () => {
+      const event = { handlerTag, numberOfPointers: 1, ...states, ...createEvent(progress) };
+      DeviceEventEmitter.emit(name, event);
+      await jest.advanceTimersByTimeAsync(FRAME_DURATION);
+    });
+  const changeState = (progress, oldState, state) =>
+    sendEvent('onGestureHandlerStateChange', progress, { oldState, state });
 
-async function performGesture(testId, events) {
-  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  const initialCommitCount = commitCount;
+  await changeState(0, State.UNDETERMINED, State.BEGAN);
+  await changeState(0, State.BEGAN, State.ACTIVE);
+  for (let index = 0; index <= MOVE_EVENT_COUNT; index += 1) {
+    await sendEvent('onGestureHandlerEvent', index / MOVE_EVENT_COUNT, { state: State.ACTIVE });
+  }
+  const gestureCommitCount = commitCount - initialCommitCount;
+  await changeState(1, State.ACTIVE, State.END);
   await advanceTime();
+  return gestureCommitCount;
 }
 
-export function tapCanvas(point, gestureId = 'plan-tap') {
-  return performGesture(gestureId, [point]);
+export async function tapCanvas(point, gestureId = 'plan-tap') {
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureId), [point]));
+  await advanceTime();
 }
 
 export function panCanvas(start, offset, gestureId = 'plan-pan') {
@@ -78,13 +97,13 @@ export function panCanvas(start, offset, gestureId = 'plan-pan') {
     velocityX: 0,
     velocityY: 0,
   });
-  return performGesture(gestureId, createMoveEvents(createEvent));
+  return performGesture(gestureId, createEvent);
 }
 
 export function pinchCanvas(factor) {
   const focalPoint = { focalX: CANVAS_SIZE.width / 2, focalY: CANVAS_SIZE.height / 2 };
   const createEvent = (progress) => ({ scale: factor ** progress, ...focalPoint });
-  return performGesture('plan-pinch', createMoveEvents(createEvent));
+  return performGesture('plan-pinch', createEvent);
 }
 
 /** Returns the canvas coordinates of the shapes in the paths with `testId`. */

@@ -67,14 +67,20 @@ describe('taps', () => {
 });
 
 describe('camera', () => {
-  test('a pan moves the pins and commits once, at its end', async () => {
-    const { onCommit } = await renderPlanCanvas(PLAN);
-    onCommit.mockClear();
+  test('a pan moves the pins', async () => {
+    await renderPlanCanvas(PLAN);
 
     await panCanvas({ x: 200, y: 300 }, { x: 60, y: -30 });
 
     expect(getPinCentre()).toEqual(closeToPoint({ x: 155, y: 170 }));
-    expect(onCommit).toHaveBeenCalledTimes(1);
+  });
+
+  test('React does not render during a pan or a pinch', async () => {
+    await renderPlanCanvas(PLAN);
+
+    const commitCounts = [await panCanvas(DESK_POINT, { x: 60, y: -30 }), await pinchCanvas(2)];
+
+    expect(commitCounts).toEqual([0, 0]);
   });
 
   test('"Show the whole floor" undoes a pinch', async () => {
@@ -137,6 +143,15 @@ describe('drags', () => {
 
     expect(onPinDragEnd).not.toHaveBeenCalled();
     expect(getPinCentre()).toEqual(closeToPoint({ x: 125, y: 200 }));
+  });
+
+  test("a draft's outline is redrawn while its corner is dragged", async () => {
+    const draft = { points: createRectangle(2, 2, 10, 10), isClosed: true };
+    await renderPlanCanvas({ ...PLAN, isEditing: true, draft, onDraftPointDragEnd: jest.fn() });
+
+    const commitCount = await panCanvas({ x: 130, y: 130 }, { x: 40, y: 0 });
+
+    expect(commitCount).toBeGreaterThan(10);
   });
 
   test("a dragged corner stops at the plan's edge", async () => {

@@ -84,6 +84,16 @@ const styles = StyleSheet.create({
   leftAligned: { textAlign: 'left', borderRadius: 0 },
   secondary: { color: colors.textSecondary },
   desk: { backgroundColor: applyAlpha(planColors.floor, 0.85) },
-  count: { lineHeight: LABEL_METRICS.count.height - 2, borderWidth: 1, borderColor: colors.free, color: colors.free, backgroundColor: planColors.countBackground },
-  emptyCount: { borderColor: colors.booked, color: colors.booked, backgroundColor: colors.mapBackground },
+  count: {
+    lineHeight: LABEL_METRICS.count.height - 2,
+    borderWidth: 1,
+    borderColor: colors.free,
+    color: colors.free,
+    backgroundColor: planColors.countBackground,
+  },
+  emptyCount: {
+    borderColor: colors.booked,
+    color: colors.booked,
+    backgroundColor: colors.mapBackground,
+  },
 });

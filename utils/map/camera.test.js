@@ -5,6 +5,7 @@ import { getBoxCorners, isBoxInBox } from './box';
 import {
   centreCamera,
   fitCamera,
+  frameCamera,
   getFloorPoint,
   getOrientation,
   getVisibleCentre,
@@ -115,4 +116,12 @@ test('an animated rotation takes the shorter direction', () => {
   const halfway = interpolateCamera({ ...FITTED, bearing: 1.5 * Math.PI }, FITTED, 0.5);
 
   expect(halfway.bearing).toBeCloseTo(-Math.PI / 4);
+});
+
+test('a frame around a corner shows no more than a margin beyond the floor', () => {
+  const viewport = { width: 350, height: 120, topInset: 0, bottomInset: 0 };
+
+  const camera = frameCamera({ x: 26, y: 0 }, 20, viewport, FLOOR);
+
+  expect(project(camera, { x: 26, y: 0 }, viewport)).toEqual(closeToPoint({ x: 334, y: 16 }));
 });

@@ -82,6 +82,13 @@ describe('dense desks', () => {
     expect(counts.reduce((sum, text) => sum + parseInt(text, 10), 0)).toBe(500);
   });
 
+  test.each([false, true])('add up counts that would collide (3D: %s)', (is3d) => {
+    const counts = getTexts(createScene(generateFloor(2000), { is3d }), 'count');
+
+    expect(counts.length).toBeLessThan(40);
+    expect(counts.reduce((sum, text) => sum + parseInt(text, 10), 0)).toBe(2000);
+  });
+
   test("keep the member's own desk selectable and labelled", () => {
     const scene = createScene(plan, { ownBookings: [{ resourceId: 'desk-75', ...RANGE }] });
 

@@ -20,7 +20,7 @@ export function createPolygonPath(points) {
 }
 
 export function createCircleShape(radius) {
-  const arc = `a${radius} ${radius} 0 1 0`;
+  const arc = `a${radius} ${radius} 0 1 1`;
   return `m${-radius} 0${arc} ${2 * radius} 0${arc} ${-2 * radius} 0z`;
 }
 
