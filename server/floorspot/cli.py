@@ -11,7 +11,12 @@ from pydantic import ValidationError
 from sqlmodel.ext.asyncio.session import AsyncSession
 from uvicorn.config import LOGGING_CONFIG
 
-from floorspot.database import CONNECTION_ERRORS, create_database_engine, migrate_database
+from floorspot.database import (
+    CONNECTION_ERRORS,
+    create_database_engine,
+    is_schema_current,
+    migrate_database,
+)
 from floorspot.main import create_api
 from floorspot.organisations.creation import OrganisationCreate, create_organisation
 from floorspot.settings import DatabaseSettings, ProductionSettings, load_settings
@@ -22,7 +27,7 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 def run_server(arguments: argparse.Namespace) -> None:
     # Fails once here instead of in every worker that uvicorn starts.
-    load_settings(ProductionSettings)
+    _require_current_schema(load_settings(ProductionSettings))
     log_config = deepcopy(LOGGING_CONFIG)
     log_config["root"] = {"handlers": ["default"], "level": "WARNING"}
     uvicorn.run(
@@ -54,7 +59,9 @@ def add_organisation(arguments: argparse.Namespace) -> None:
             f"--{str(item['loc'][0]).replace('_', '-')}: {item['msg']}" for item in error.errors()
         ]
         raise SystemExit("\n".join(problems)) from None
-    asyncio.run(_store_organisation(load_settings(DatabaseSettings), values))
+    settings = load_settings(DatabaseSettings)
+    _require_current_schema(settings)
+    asyncio.run(_store_organisation(settings, values))
     print(f"Created {values.name}. {values.admin_email} can now sign in as its admin.")
 
 
@@ -66,6 +73,14 @@ async def _store_organisation(settings: DatabaseSettings, values: OrganisationCr
             await session.commit()
     finally:
         await engine.dispose()
+
+
+def _require_current_schema(settings: DatabaseSettings) -> None:
+    if not is_schema_current(settings.database_url):
+        raise SystemExit(
+            "The schema at DATABASE_URL does not match this version. "
+            "Run: python -m floorspot.cli migrate"
+        )
 
 
 def export_openapi(arguments: argparse.Namespace) -> None:

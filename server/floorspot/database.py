@@ -5,7 +5,9 @@ from typing import Any
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import URL, Column, Enum, Executable, exc, make_url
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from sqlalchemy import URL, Column, Enum, Executable, NullPool, create_engine, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -61,6 +63,15 @@ def create_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+def is_schema_current(database_url: str) -> bool:
+    head = ScriptDirectory.from_config(create_alembic_config(database_url)).get_current_head()
+    engine = create_engine(
+        parse_database_url(database_url), poolclass=NullPool, connect_args=CONNECT_OPTIONS
+    )
+    with engine.connect() as connection:
+        return MigrationContext.configure(connection).get_current_revision() == head
 
 
 def create_enum_column(enum_type: type[StrEnum]) -> Column[str]:

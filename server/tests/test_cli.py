@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from dev.databases import replace_database_name
 from dev.server_process import find_free_port
 from floorspot.cli import main
 from floorspot.organisations.models import MembershipRow, OrganisationRow, Role
@@ -67,6 +68,13 @@ def test_unreachable_database_gives_one_line(monkeypatch):
 
     with pytest.raises(SystemExit, match=r"\A.*DATABASE_URL.*\Z"):
         main(["migrate"])
+
+
+def test_serve_refuses_an_unmigrated_database(production_environment, database_url, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", replace_database_name(database_url, "postgres"))
+
+    with pytest.raises(SystemExit, match="cli migrate"):
+        main(["serve"])
 
 
 def test_export_openapi_needs_no_settings(tmp_path, monkeypatch):

@@ -38,6 +38,8 @@ class Rank(IntEnum):
     INSIDE_WORD = 1
 
 
+TRIGRAM_LENGTH = 3
+
 _CURSOR_KEY = TypeAdapter(tuple[Rank, CursorText, UUID])
 _FIRST_KEY = (Rank.WORD_START, "", UUID(int=0))
 _SORT_KEY = (col(MembershipRow.sort_name), col(MembershipRow.id))
@@ -76,6 +78,7 @@ async def search_people(
     does not sort thousands of matches.
     """
     words = [escape_like(word) for word in split_query(query)]
+    has_trigram = any(len(word) >= TRIGRAM_LENGTH for word in words)
     first_rank, *last_key = decode_cursor(cursor, _CURSOR_KEY) if cursor else _FIRST_KEY
     parameters = {
         **build_today_parameters(viewer, now),
@@ -91,7 +94,7 @@ async def search_people(
             last_key if rank == first_rank else _FIRST_KEY[1:]
         )
         parameters["row_limit"] = limit + 1 - len(rows)
-        statement = _build_search(rank, len(words), people_filter)
+        statement = _build_search(rank, len(words), has_trigram, people_filter)
         rows += await fetch_dicts(session, statement, parameters)
 
     page_rows, next_cursor = split_page(rows, limit, itemgetter("rank", "sort_name", "id"))
@@ -109,7 +112,9 @@ async def get_person(
 
 
 @lru_cache
-def _build_search(rank: Rank, word_count: int, people_filter: PeopleFilter) -> Select[Any]:
+def _build_search(
+    rank: Rank, word_count: int, has_trigram: bool, people_filter: PeopleFilter
+) -> Select[Any]:
     def match_all(prefix: str) -> ColumnElement[bool]:
         patterns = (bindparam(f"{prefix}_{index}", type_=Text) for index in range(word_count))
         return and_(true(), *map(col(MembershipRow.search_text).like, patterns))
@@ -117,13 +122,17 @@ def _build_search(rank: Rank, word_count: int, people_filter: PeopleFilter) -> S
     has_rank = match_all("word_start")
     if rank == Rank.INSIDE_WORD:
         has_rank = match_all("inside_word") & ~has_rank
+    # Appending "" hides the name index, so PostgreSQL sorts what the trigram index finds. It would
+    # otherwise walk all members in name order in search of a rare word.
+    name, membership_id = _SORT_KEY
+    sort_key = (name + "" if has_trigram else name, membership_id)
     return (
         _SELECT_PEOPLE.add_columns(literal(rank.value).label("rank"))
         .where(
             has_rank,
             _CONDITIONS_BY_FILTER[people_filter],
-            tuple_(*_SORT_KEY) > tuple_(bindparam("last_name"), bindparam("last_id")),
+            tuple_(*sort_key) > tuple_(bindparam("last_name"), bindparam("last_id")),
         )
-        .order_by(*_SORT_KEY)
+        .order_by(*sort_key)
         .limit(bindparam("row_limit"))
     )
