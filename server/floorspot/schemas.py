@@ -88,8 +88,8 @@ def _normalize_phone(text: str) -> str | None:
 
 @cache
 def _get_timezones_by_lower_name() -> dict[str, str]:
-    # The two omitted keys are files of the host's zone database, which no phone knows.
-    return {name.lower(): name for name in available_timezones() - {"localtime", "Factory"}}
+    # "Factory" is a placeholder in the timezone database, which no phone knows.
+    return {name.lower(): name for name in available_timezones() - {"Factory"}}
 
 
 def _normalize_timezone(name: str) -> str:

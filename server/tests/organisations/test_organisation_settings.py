@@ -44,3 +44,10 @@ def test_timezones_come_with_country_and_current_offset(client, admin_headers):
     timezones = client.get("/admin/timezones", headers=admin_headers).json()
 
     assert {"name": "Europe/Berlin", "country": "Germany", "utcOffsetMinutes": 60} in timezones
+
+
+def test_timezone_rules_come_from_the_pinned_package(client, admin_headers):
+    timezones = client.get("/admin/timezones", headers=admin_headers).json()
+
+    # Timezone files from before 2026 still put Vancouver at UTC-8 in January 2027.
+    assert {"name": "America/Vancouver", "country": "Canada", "utcOffsetMinutes": -420} in timezones
