@@ -27,7 +27,7 @@ export function useReportSender() {
       invalidateFaults(queryClient);
       showToast(t('faults.queue.sent', { name: resource.name }));
     } else if (outcome === 'refused') {
-      showToast(t('faults.queue.refused', { name: resource.name }), {
+      showToast(t('faults.queue.refused'), {
         tone: 'danger',
         action: { label: t('faults.queue.view'), onPress: () => navigation.navigate('MyReports') },
       });

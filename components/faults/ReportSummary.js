@@ -13,7 +13,9 @@ export function ReportSummary({ report, tone, hasChevron }) {
   const { formatAge } = useOfficeTime();
   const now = useNow();
   const { resource, category, description, createdAt } = report;
-  const facts = [t(`faults.category.${category}`), resource.floorName, formatAge(createdAt, now)];
+  // No-break spaces keep a date on one line.
+  const age = formatAge(createdAt, now).replaceAll(' ', '\u00A0');
+  const facts = [t(`faults.category.${category}`), resource.floorName, age];
 
   return (
     <View style={styles.summary}>

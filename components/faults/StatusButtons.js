@@ -27,6 +27,6 @@ export function StatusButtons({ fault, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.control },
-  button: { flexGrow: 1, paddingHorizontal: spacing.control },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
 });

@@ -95,6 +95,8 @@ test('fault list', async ({ server, openApp, capture, t }) => {
   await capture(page, 'faults-list-filled');
 
   await pressFirstButton(page, t('faults.status.rejected'));
+  await capture(page, 'faults-change-empty');
+
   await pressButton(page, t('faults.change.confirm.rejected'));
   await capture(page, 'faults-change-reason-required');
 
