@@ -51,7 +51,9 @@ class SmtpMailer:
                     cert_bundle=settings.smtp_ca_file,
                 )
         except (aiosmtplib.SMTPException, OSError) as error:
-            logger.warning("SMTP delivery via %s failed: %r", settings.smtp_host, error)
+            # A server's reply can quote the message, so only network errors are logged in full.
+            reason = repr(error) if isinstance(error, OSError) else type(error).__name__
+            logger.warning("SMTP delivery via %s failed: %s", settings.smtp_host, reason)
             raise MailUnavailableError from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
