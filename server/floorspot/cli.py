@@ -40,6 +40,8 @@ def run_server(arguments: argparse.Namespace) -> None:
         log_config=log_config,
         server_header=False,
         timeout_graceful_shutdown=15,
+        # On a busy host, imports can outlast the default of 5 s and get a new worker killed.
+        timeout_worker_healthcheck=30,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # Events are short, and a compressor for each connection costs memory and CPU time.
         ws_per_message_deflate=False,
