@@ -41,8 +41,8 @@ export function useAdminDeletion(kind) {
   function showRefusal(name, count) {
     requestConfirmation({
       icon: CalendarX,
-      title: t('admin.deletion.refusedTitle', { name }),
-      message: t('admin.deletion.refusedMessage', { count }),
+      title: t('admin.deletion.refusedTitle'),
+      message: t('admin.deletion.refusedMessage', { name, count }),
       confirmLabel: t('admin.deletion.acknowledge'),
       cancelLabel: null,
     });

@@ -5,15 +5,22 @@ const NO_POINTS = [];
 /** The points of a zone or row that is being drawn, with their own undo history. */
 export function useDraftPoints() {
   const [versions, setVersions] = useState([NO_POINTS]);
-  const points = versions.at(-1);
-  const setPoints = (newPoints) => setVersions([...versions, newPoints]);
+
+  function updatePoints(getNewPoints) {
+    setVersions((current) => [...current, getNewPoints(current.at(-1))]);
+  }
+
+  function movePoint(movedIndex, newPoint) {
+    updatePoints((points) =>
+      points.map((point, index) => (index === movedIndex ? newPoint : point)),
+    );
+  }
 
   return {
-    points,
+    points: versions.at(-1),
     isChanged: versions.length > 1,
-    setPoints,
-    movePoint: (index, point) =>
-      setPoints(points.map((other, otherIndex) => (otherIndex === index ? point : other))),
+    updatePoints,
+    movePoint,
     undoChange: () => setVersions(versions.slice(0, -1)),
     resetPoints: (initialPoints = NO_POINTS) => setVersions([initialPoints]),
   };

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useServices } from '../context/ServicesContext';
+import { useMapStore } from '../stores/mapStore';
 import { snapToPlan } from '../utils/admin/geometry';
 import { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
 import { useDraftPoints } from './useDraftPoints';
@@ -12,6 +14,7 @@ import { useZoneTool } from './useZoneTool';
 
 /** Connects the editor's tools to the plan. `tool` is a resource type, `row` or `zone`. */
 export function useFloorEditor(floor, savedResources) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [tool, setTool] = useState('desk');
@@ -24,7 +27,7 @@ export function useFloorEditor(floor, savedResources) {
   const zoneTool = useZoneTool(floor, layout, draft);
 
   const hasUnsavedOutline = tool === 'zone' && draft.isChanged;
-  useDiscardGuard(hasUnsavedOutline || layout.queue.entries.length > 0);
+  const markSaved = useDiscardGuard(hasUnsavedOutline || layout.queue.entries.length > 0);
 
   /** Also closes the selection and the draft, when `newTool` is the current tool. */
   async function selectTool(newTool) {
@@ -66,6 +69,12 @@ export function useFloorEditor(floor, savedResources) {
     layout.undoLastEdit();
   }
 
+  async function openMap() {
+    if (await layout.queue.sendEdits()) markSaved();
+    useMapStore.getState().selectFloor(floor.id);
+    navigation.popTo('Tabs', { screen: 'Map' });
+  }
+
   const drawingTool = { row: rowTool, zone: zoneTool }[tool];
   const toolProps = drawingTool
     ? { draft: drawingTool.outline, onDraftPointDragEnd: draft.movePoint }
@@ -86,5 +95,6 @@ export function useFloorEditor(floor, savedResources) {
     canvasProps: { ...toolProps, onPlanPress: handlePlanPress },
     selectTool,
     undoLastStep,
+    openMap,
   };
 }

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
-import { alignPoint, distributePoints } from '../utils/admin/geometry';
+import { alignPoint, distributePoints, getDistance } from '../utils/admin/geometry';
 import { createNameSequence } from '../utils/admin/resourceNames';
 
 const DEFAULT_DESK_COUNT = 6;
+const MIN_DESK_SPACING_M = 0.2;
 
 /** Places numbered desks between the two points of `draft`. Later rows keep count and details. */
 export function useRowTool(draft, resources, resourceTool) {
@@ -19,14 +20,14 @@ export function useRowTool(draft, resources, resourceTool) {
       points,
       isClosed: false,
       previewPoints: isComplete ? distributePoints(points, deskCount) : [],
+      isInvalid: isComplete && getDistance(...points) < MIN_DESK_SPACING_M * (deskCount - 1),
     }),
     [points, isComplete, deskCount],
   );
 
   /** A third tap moves the last desk. */
   function addPoint(point) {
-    const [first] = points;
-    draft.setPoints(first ? [first, alignPoint(point, first)] : [point]);
+    draft.updatePoints(([first]) => (first ? [first, alignPoint(point, first)] : [point]));
   }
 
   function saveRow() {
@@ -45,7 +46,7 @@ export function useRowTool(draft, resources, resourceTool) {
 
   return {
     outline,
-    isComplete,
+    canSave: isComplete && !outline.isInvalid,
     deskCount,
     fields,
     names,

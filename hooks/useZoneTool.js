@@ -40,7 +40,9 @@ export function useZoneTool(floor, layout, draft) {
     if (points.length === MAX_CORNER_COUNT) {
       showToast(t('admin.zone.tooManyCorners', { max: MAX_CORNER_COUNT }), { tone: 'danger' });
     } else {
-      draft.setPoints(zone?.id ? insertCorner(points, point) : appendCorner(points, point));
+      draft.updatePoints((corners) =>
+        zone?.id ? insertCorner(corners, point) : appendCorner(corners, point),
+      );
     }
   }
 

@@ -4,8 +4,8 @@ import { createStore } from 'zustand';
  * Creates a store that saves edits in order through `saveEdit(edit)`.
  *
  * A transient failure sets `error` and keeps every edit until `sendEdits` runs again. An edit that
- * the server refuses is dropped and passed to its `onRefused(error)`. Both actions resolve once the
- * queue is empty or has stopped at a transient failure.
+ * the server refuses is dropped and passed to its `onRefused(error)`. Both actions resolve with true
+ * once the queue is empty, and with false if it stops at a transient failure.
  */
 export function createEditQueue(saveEdit) {
   return createStore((set, get) => {
@@ -25,8 +25,10 @@ export function createEditQueue(saveEdit) {
     async function drainEntries() {
       try {
         while (get().entries.length > 0) await sendFirstEntry();
+        return true;
       } catch (error) {
         set({ error });
+        return false;
       } finally {
         sending = null;
         set({ isSending: false });
@@ -38,8 +40,9 @@ export function createEditQueue(saveEdit) {
       error: null,
       isSending: false,
 
-      sendEdits() {
-        if (!sending && get().entries.length > 0) {
+      async sendEdits() {
+        if (get().entries.length === 0) return true;
+        if (!sending) {
           set({ isSending: true });
           sending = drainEntries();
         }

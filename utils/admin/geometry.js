@@ -8,9 +8,12 @@ const EDGE_TOLERANCE = 0.02;
 const STRAIGHT_SLOPE = 0.07;
 
 const clamp = (value, max) => Math.min(Math.max(value, 0), max);
-const getDistance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
 const getEdges = (polygon) =>
   polygon.map((corner, index) => [corner, polygon[(index + 1) % polygon.length]]);
+
+export function getDistance(a, b) {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
 
 /** Returns `point` on the plan of `floor`, or null if it is clearly outside. */
 export function snapToPlan(point, floor) {

@@ -1,3 +1,4 @@
+import { KNOWN_EQUIPMENT_TYPES, formatEquipmentType } from '../resourceLabels';
 import { createNameSequence, findPredecessor } from './resourceNames';
 import { MAX_ATTRIBUTE_COUNT, validateCapacity, validateName } from './validation';
 
@@ -15,6 +16,17 @@ export function suggestResource({ type, level, resources, lastResourceId }, t) {
     equipmentType: predecessor?.equipmentType ?? null,
     bookable: true,
   };
+}
+
+/** Keeps a generic name in step with the kind: "Equipment 4.01" becomes "Printer 4.01". */
+export function renameEquipment({ name, equipmentType }, newEquipmentType, t) {
+  const getPrefix = (type) =>
+    KNOWN_EQUIPMENT_TYPES.includes(type)
+      ? formatEquipmentType(type, t)
+      : t('resources.type.equipment');
+  const [prefix, number] = name.split(/ (?=[\d.-]+$)/);
+  const isGeneric = number && prefix === getPrefix(equipmentType);
+  return isGeneric ? `${getPrefix(newEquipmentType)} ${number}` : name;
 }
 
 export function createFormValues({ type, name, capacity, attributes, equipmentType, bookable }) {

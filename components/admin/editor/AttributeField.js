@@ -42,7 +42,7 @@ export function AttributeField({ values: { attributes, attributeText }, error, o
           ))}
           {!isInputShown && (
             <Chip
-              label={t('admin.resource.other')}
+              label={t('admin.resource.custom')}
               aria-label={t('admin.resource.otherAttribute')}
               icon={Plus}
               onPress={() => onChange({ attributeText: '' })}

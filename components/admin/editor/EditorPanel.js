@@ -10,7 +10,7 @@ import { RowControls } from './RowControls';
 import { ZoneControls } from './ZoneControls';
 
 /** The tool tiles and the controls of the current tool. */
-export function EditorPanel({ editor, onViewMap }) {
+export function EditorPanel({ editor }) {
   const { t } = useTranslation();
   const { tool } = editor;
   const tools = [
@@ -26,7 +26,7 @@ export function EditorPanel({ editor, onViewMap }) {
       ) : (
         <>
           <OptionTiles options={tools} value={tool} onChange={editor.selectTool} />
-          <Controls editor={editor} onViewMap={onViewMap} />
+          <Controls editor={editor} />
         </>
       )}
     </View>

@@ -16,7 +16,7 @@ export function EquipmentTypeField({ value, error, onChange }) {
 
   function selectType(equipmentType) {
     setIsCustom(equipmentType === '');
-    onChange({ equipmentType });
+    onChange(equipmentType);
   }
 
   return (
@@ -36,7 +36,7 @@ export function EquipmentTypeField({ value, error, onChange }) {
           ))}
           <Chip
             role="radio"
-            label={t('admin.resource.other')}
+            label={t('admin.resource.custom')}
             icon={getEquipmentIcon(null)}
             isSelected={isCustom}
             onPress={() => isCustom || selectType('')}
@@ -49,7 +49,7 @@ export function EquipmentTypeField({ value, error, onChange }) {
           value={value}
           placeholder={t('admin.resource.otherEquipmentTypePlaceholder')}
           error={error}
-          onChangeText={(equipmentType) => onChange({ equipmentType })}
+          onChangeText={onChange}
         />
       )}
     </>

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { StyleSheet, View } from 'react-native';
 import { useFloorEditor } from '../../../hooks/useFloorEditor';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { useMapStore } from '../../../stores/mapStore';
 import { colors } from '../../../styles/colors';
 import { formatFloorSize } from '../../../utils/admin/floorSize';
 import { joinDetails } from '../../../utils/resourceLabels';
@@ -29,15 +27,9 @@ function UnsavedNotice({ queue }) {
 }
 
 export function FloorEditor({ floor, savedResources }) {
-  const navigation = useNavigation();
   const { t, language } = useTranslation();
   const editor = useFloorEditor(floor, savedResources);
   const { zones, resources, queue } = editor.layout;
-
-  function openMap() {
-    useMapStore.getState().selectFloor(floor.id);
-    navigation.popTo('Tabs', { screen: 'Map' });
-  }
 
   const status = queue.isSending
     ? t('admin.editor.saving')
@@ -66,7 +58,7 @@ export function FloorEditor({ floor, savedResources }) {
           notice={queue.error ? <UnsavedNotice queue={queue} /> : undefined}
           {...editor.canvasProps}
         />
-        <EditorPanel editor={editor} onViewMap={openMap} />
+        <EditorPanel editor={editor} />
       </View>
       <EditorSheets editor={editor} />
     </Screen>

@@ -1,5 +1,5 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { colors } from '../../../styles/colors';
@@ -47,7 +47,7 @@ function SelectedResource({ resourceTool }) {
 }
 
 /** The panel below the tiles while the tool is a resource type. */
-export function ResourceControls({ editor, onViewMap }) {
+export function ResourceControls({ editor }) {
   const { t } = useTranslation();
   const { tool, resourceTool, layout, tapError } = editor;
 
@@ -67,12 +67,12 @@ export function ResourceControls({ editor, onViewMap }) {
         {tool === 'desk' && (
           <PanelButton
             label={t('admin.row.add')}
-            icon={Ellipsis}
+            icon={Plus}
             variant="secondary"
             onPress={() => editor.selectTool('row')}
           />
         )}
-        <PanelButton label={t('admin.editor.viewOnMap')} onPress={onViewMap} />
+        <PanelButton label={t('admin.editor.viewOnMap')} onPress={editor.openMap} />
       </PanelRow>
     </>
   );

@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { spacing } from '../../../styles/spacing';
-import { parseFormValues, validateFormValues } from '../../../utils/admin/resourceForm';
+import {
+  parseFormValues,
+  renameEquipment,
+  validateFormValues,
+} from '../../../utils/admin/resourceForm';
 import { RESOURCE_TYPES } from '../../../utils/resourceLabels';
 import { Button } from '../../Button';
 import { Notice } from '../../Notice';
@@ -72,7 +76,9 @@ export function ResourceForm({ values, isRow = false, onChange, onSubmit }) {
         <EquipmentTypeField
           value={values.equipmentType}
           error={errors.equipmentType}
-          onChange={onChange}
+          onChange={(equipmentType) =>
+            onChange({ equipmentType, name: renameEquipment(values, equipmentType, t) })
+          }
         />
       )}
       <AttributeField values={values} error={errors.attributes} onChange={onChange} />

@@ -31,7 +31,10 @@ export function RowControls({ editor }) {
           {t('admin.row.names', { first: names[0], last: names.at(-1) })}
         </AppText>
       </View>
-      <PanelHint text={t(HINT_KEYS[outline.points.length])} error={tapError} />
+      <PanelHint
+        text={t(HINT_KEYS[outline.points.length])}
+        error={outline.isInvalid ? t('admin.row.tooShort', { count: deskCount }) : tapError}
+      />
       <PanelRow>
         <IconButton
           icon={X}
@@ -40,7 +43,7 @@ export function RowControls({ editor }) {
         />
         <PanelButton
           label={t('admin.row.save', { count: deskCount })}
-          disabled={!rowTool.isComplete}
+          disabled={!rowTool.canSave}
           onPress={rowTool.saveRow}
         />
         <IconButton icon={Pencil} label={t('admin.row.edit')} onPress={rowTool.openForm} />

@@ -9,7 +9,7 @@ import { PanelHint, PanelRow } from './PanelParts';
 const MAX_BUTTON_NAME_LENGTH = 12;
 
 /** The panel below the tiles while the tool is `zone`. */
-export function ZoneControls({ editor, onViewMap }) {
+export function ZoneControls({ editor }) {
   const { t } = useTranslation();
   const { zoneTool, layout, tapError } = editor;
   const { zone, outline, canSave } = zoneTool;
@@ -26,7 +26,7 @@ export function ZoneControls({ editor, onViewMap }) {
             variant="secondary"
             onPress={zoneTool.startZone}
           />
-          <PanelButton label={t('admin.editor.viewOnMap')} onPress={onViewMap} />
+          <PanelButton label={t('admin.editor.viewOnMap')} onPress={editor.openMap} />
         </PanelRow>
       </>
     );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Settings from 'lucide-react-native/icons/settings-2';
+import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTranslation } from '../../../hooks/useTranslation';
