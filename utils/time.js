@@ -32,6 +32,7 @@ const DATE_PATTERN = 'YYYY-MM-DD';
 
 // A lookup through the polyfill is slow, and an offset is constant within a step.
 const offsetCache = new Map();
+const instantCache = new Map();
 
 export function parseInstant(instant) {
   return new Date(instant).getTime();
@@ -88,7 +89,11 @@ export function getLocalTime(instant, timezone) {
 
 /** Returns the instant of local `time` (`HH:mm`) on `date`. */
 export function getInstant(date, time, timezone) {
-  return dayjs.tz(`${date} ${time}`, timezone).valueOf();
+  const cacheKey = `${timezone}@${date} ${time}`;
+  if (!instantCache.has(cacheKey)) {
+    instantCache.set(cacheKey, dayjs.tz(`${date} ${time}`, timezone).valueOf());
+  }
+  return instantCache.get(cacheKey);
 }
 
 /** Returns the range of a local day, which has 23 or 25 hours when the clocks change. */
