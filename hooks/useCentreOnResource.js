@@ -4,7 +4,7 @@ import { useMapStore } from '../stores/mapStore';
 
 /**
  * Returns a function that opens the Map on the floor of `resource` (`{id, floorId}`) and centres
- * on it. Its options are `shouldOpenSheet`, `range`, `colleague` and `panicBookingId`.
+ * on it. Its options are `shouldOpenSheet`, `range` and `panicBookingId`.
  */
 export function useCentreOnResource() {
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ const INITIAL_STATE = {
   range: null,
   /** The resource whose sheet is open. */
   selectedResourceId: null,
-  /** The latest request to centre the Map: `{resourceId, colleague?, panicBookingId?}`. */
+  /** The latest request to centre the Map: `{resourceId, panicBookingId?}`. */
   focus: null,
 };
 

@@ -28,7 +28,7 @@ export function FloorTitle({ floor, freeCount, onPress }) {
         >
           {floor.name}
         </AppText>
-        <ChevronDown size={20} color={colors.textAccent} />
+        <ChevronDown size={20} color={colors.textAccent} style={styles.chevron} />
       </View>
       <View style={styles.row}>
         <AppText
@@ -54,5 +54,6 @@ export function FloorTitle({ floor, freeCount, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  chevron: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });

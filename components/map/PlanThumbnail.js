@@ -14,12 +14,13 @@ import { useViewport } from './useViewport';
 
 /** Slightly below the scale at which desks are labelled. */
 const THUMBNAIL_ZOOM = 0.9;
+const MIN_SCALE = 18;
 
 function PlanExcerpt({ floor, zones, resources, pins, resource, viewport }) {
   const image = usePlanImage(floor);
   const layout = useMemo(() => analyseLayout(floor, zones, resources), [floor, zones, resources]);
   const camera = useMemo(() => {
-    const scale = getFocusScale(layout.deskSpacingM, 0) * THUMBNAIL_ZOOM;
+    const scale = Math.max(getFocusScale(layout.deskSpacingM, 0) * THUMBNAIL_ZOOM, MIN_SCALE);
     return frameCamera(resource, scale, viewport, layout.floor);
   }, [layout, resource, viewport]);
   const liveCamera = useDerivedValue(() => camera);

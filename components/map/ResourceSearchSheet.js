@@ -78,7 +78,13 @@ export function ResourceSearchSheet({ isOpen, onSelect, onClose }) {
   }
 
   return (
-    <Sheet isOpen={isOpen} isFixedHeight title={t('map.search.title')} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      isFixedHeight
+      heightRatio={1}
+      title={t('map.search.title')}
+      onClose={onClose}
+    >
       <SearchForm onSelect={selectResource} />
     </Sheet>
   );

@@ -6,6 +6,7 @@ const MARKER_RADII = { room: 13, equipment: 12, avatar: 11.5, desk: 7 };
 const MAX_AVATAR_COUNT = 30;
 /** With more rooms and equipment than this, their icons would hide an overview's free counts. */
 const MAX_OVERVIEW_ICON_COUNT = 16;
+const TYPE_PRIORITIES = { room: 2, equipment: 3, desk: 4 };
 const STEM_HEIGHT = 26;
 /** Round markers do not touch at the corners of their boxes, so they collide by a smaller box. */
 const COLLISION_FACTOR = 1.7;
@@ -20,31 +21,33 @@ const COLLISION_FACTOR = 1.7;
  * @property {number} y
  * @property {number} groundY Where its stem meets the floor; equal to `y` without a stem.
  * @property {number} radius
- * @property {boolean} [isMarker] It is drawn above the plain pins.
+ * @property {boolean} isMarker It is drawn above the plain pins.
  * @property {boolean} isSelectable False when it is too small to tap, so that a tap zooms in.
  */
 
 function createPlainPin(pin, { x, y }, level) {
   const radius = level.pinRadius + (pin.resource.type === 'desk' ? 0 : 1);
-  return { pin, appearance: 'plain', x, y, groundY: y, radius, isSelectable: level.isSelectable };
+  const { isSelectable } = level;
+  return { pin, appearance: 'plain', x, y, groundY: y, radius, isSelectable, isMarker: false };
 }
 
-function createMarker({ pin, x, y }, pitch, level) {
-  const marker = { pin, x, y, groundY: y, isMarker: true, isSelectable: true };
-  const { type } = pin.resource;
-  if (type !== 'desk') {
-    const raisedY = y - STEM_HEIGHT * Math.sin(pitch);
-    return { ...marker, appearance: 'icon', y: raisedY, radius: MARKER_RADII[type] };
-  }
-  if (pin.colleague) return { ...marker, appearance: 'avatar', radius: MARKER_RADII.avatar };
-  const radius = Math.max(level.pinRadius, MARKER_RADII.desk);
-  return { ...marker, appearance: 'plain', radius };
+function getMarkerAppearance({ resource, colleague }) {
+  if (resource.type !== 'desk') return 'icon';
+  return colleague ? 'avatar' : 'plain';
+}
+
+function createMarker({ pin, x, y: groundY }, pitch, level) {
+  const appearance = getMarkerAppearance(pin);
+  const y = appearance === 'icon' ? groundY - STEM_HEIGHT * Math.sin(pitch) : groundY;
+  const minRadius = MARKER_RADII[appearance === 'avatar' ? 'avatar' : pin.resource.type];
+  const radius = Math.max(minRadius, level.pinRadius);
+  return { pin, appearance, x, y, groundY, radius, isSelectable: true, isMarker: true };
 }
 
 function getPriority({ resource, isOwn }, selectedResourceId) {
   if (resource.id === selectedResourceId) return 0;
   if (isOwn) return 1;
-  return { room: 2, equipment: 3, desk: 4 }[resource.type];
+  return TYPE_PRIORITIES[resource.type];
 }
 
 /**

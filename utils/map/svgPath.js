@@ -3,8 +3,14 @@
  * `placeShape` can position it and any number of shapes can share one `Path` element.
  */
 
+/** Formats to one decimal place from integers, which convert to text faster than fractions. */
+function formatNumber(value) {
+  const tenths = Math.round(Math.abs(value) * 10);
+  return `${value < 0 ? '-' : ''}${Math.floor(tenths / 10)}.${tenths % 10}`;
+}
+
 function formatPoint({ x, y }) {
-  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+  return `${formatNumber(x)} ${formatNumber(y)}`;
 }
 
 export function placeShape(shape, centre) {
