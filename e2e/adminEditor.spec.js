@@ -62,7 +62,7 @@ test('undoing a desk that has been booked asks first', async ({ editor, office }
 });
 
 test('a tap outside the plan is refused', async ({ editor }) => {
-  await tapPlan(editor.page, editor.floor, { x: -1.5, y: 20 });
+  await tapPlan(editor.page, editor.floor, { x: 13, y: -0.8 });
 
   await expect(editor.page.getByText("That's outside the plan")).toBeVisible();
   expect(await editor.fetchResources()).toHaveLength(4);

@@ -8,8 +8,9 @@ const MAX_PLAN_SIDE = 4096;
 /** @typedef {{planImageUrl: string, darkImageUrl: string, aspectRatio: number}} Plan */
 
 /**
- * Picks a plan image and uploads it. `plan` is the last uploaded `Plan` or null, `transfer` is
- * `{image, fraction}` during an upload, and `failure` is `{error, image?}`.
+ * Picks a plan image and uploads it. `plan` is the last uploaded `Plan` or null, and `failure` is
+ * `{error, image}`. `transfer` is `{image, fraction}` from picking to the response; its `image` is
+ * null until the phone has converted the picked one.
  */
 export function usePlanUpload() {
   const api = useApi();
@@ -21,41 +22,31 @@ export function usePlanUpload() {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function reportFailure(error, image) {
-    haptics.signalError();
-    setFailure({ error, image });
+  async function uploadPlan(image, signal) {
+    const onProgress = (fraction) => setTransfer({ image, fraction });
+    onProgress(0);
+    const path = '/admin/plan-images';
+    const result = await uploadImage({ api, files, path, image, signal, onProgress });
+    if (!result) return;
+    const { url, darkUrl, widthPx, heightPx } = result;
+    setPlan({ planImageUrl: url, darkImageUrl: darkUrl, aspectRatio: widthPx / heightPx });
+    haptics.signalSuccess();
   }
 
-  async function uploadPlan(image) {
+  async function startTransfer(getImage) {
     controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setFailure(null);
-    setTransfer({ image, fraction: 0 });
+    setTransfer({ image: null, fraction: 0 });
+    let image;
     try {
-      const result = await uploadImage({
-        api,
-        files,
-        path: '/admin/plan-images',
-        image,
-        signal: controllerRef.current.signal,
-        onProgress: (fraction) => setTransfer({ image, fraction }),
-      });
-      if (!result) return;
-      const { url, darkUrl, widthPx, heightPx } = result;
-      setPlan({ planImageUrl: url, darkImageUrl: darkUrl, aspectRatio: widthPx / heightPx });
-      haptics.signalSuccess();
+      image = await getImage();
+      if (image && !signal.aborted) await uploadPlan(image, signal);
     } catch (error) {
-      reportFailure(error, image);
+      haptics.signalError();
+      setFailure({ error, image });
     } finally {
       setTransfer(null);
-    }
-  }
-
-  async function pickPlan(source) {
-    try {
-      const image = await imagePicker.pickImage({ source, maxSide: MAX_PLAN_SIDE });
-      if (image) await uploadPlan(image);
-    } catch (error) {
-      reportFailure(error);
     }
   }
 
@@ -63,8 +54,9 @@ export function usePlanUpload() {
     plan,
     transfer,
     failure,
-    pickPlan,
-    retryUpload: () => uploadPlan(failure.image),
+    pickPlan: (source) =>
+      startTransfer(() => imagePicker.pickImage({ source, maxSide: MAX_PLAN_SIDE })),
+    retryUpload: () => startTransfer(() => failure.image),
     cancelUpload: () => controllerRef.current.abort(),
   };
 }

@@ -1,4 +1,4 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { colors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
@@ -10,6 +10,18 @@ import { PlanFrame } from './PlanFrame';
 /** The picked image, dimmed behind the progress of its upload. */
 export function UploadProgress({ transfer: { image, fraction }, onCancel }) {
   const { t } = useTranslation();
+  if (!image) {
+    return (
+      <PlanFrame>
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          size="large"
+          color={colors.textAccent}
+        />
+      </PlanFrame>
+    );
+  }
+
   const percent = Math.floor(fraction * 100);
   const label = percent < 100 ? t('admin.plan.uploading', { percent }) : t('admin.plan.processing');
 
