@@ -28,6 +28,9 @@ import { ReportFaultScreen } from '../screens/ReportFaultScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ADMIN_ROLES, FACILITY_ROLES } from '../utils/roles';
 
+// On iOS, the swipe that goes back would compete with dragging the plan.
+const PLAN_SCREEN_OPTIONS = { gestureEnabled: false };
+
 /** The tabs, in order: `{name, component, path, icon?}`. Without an icon a tab shows initials. */
 export const TAB_ROUTES = [
   { name: 'Map', component: MapScreen, path: '', icon: MapIcon },
@@ -61,12 +64,14 @@ export const STACK_ROUTES = [
     component: FloorEditorScreen,
     path: 'admin/floors/:floorId',
     roles: ADMIN_ROLES,
+    options: PLAN_SCREEN_OPTIONS,
   },
   {
     name: 'AdminFloorSettings',
     component: FloorSettingsScreen,
     path: 'admin/floors/:floorId/settings',
     roles: ADMIN_ROLES,
+    options: PLAN_SCREEN_OPTIONS,
   },
   { name: 'AdminMembers', component: MembersScreen, path: 'admin/members', roles: ADMIN_ROLES },
   {

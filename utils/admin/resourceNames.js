@@ -16,20 +16,21 @@ export function createNameSequence(firstName, count, resources) {
   return names;
 }
 
-function parseNumber({ name }) {
-  return Number(NUMBERED_NAME.exec(name)[2]);
-}
-
 /**
  * Returns the resource whose name the next one of `type` continues: the one with `lastResourceId`,
  * else the one with the highest number. Only names that end in a number count.
  */
 export function findPredecessor(resources, type, lastResourceId) {
-  const candidates = resources.filter(
-    (item) => item.type === type && NUMBERED_NAME.test(item.name),
-  );
-  return (
-    candidates.find((resource) => resource.id === lastResourceId) ??
-    candidates.sort((a, b) => parseNumber(b) - parseNumber(a))[0]
-  );
+  let predecessor;
+  let highestNumber = -1;
+  for (const resource of resources) {
+    const match = resource.type === type && NUMBERED_NAME.exec(resource.name);
+    if (!match) continue;
+    if (resource.id === lastResourceId) return resource;
+    if (Number(match[2]) > highestNumber) {
+      highestNumber = Number(match[2]);
+      predecessor = resource;
+    }
+  }
+  return predecessor;
 }

@@ -8,6 +8,7 @@ import {
   renameEquipment,
   validateFormValues,
 } from '../../../utils/admin/resourceForm';
+import { hasErrors } from '../../../utils/admin/validation';
 import { RESOURCE_TYPES } from '../../../utils/resourceLabels';
 import { Button } from '../../Button';
 import { Notice } from '../../Notice';
@@ -34,7 +35,16 @@ export function ResourceForm({ values, isRow = false, onChange, onSubmit }) {
     () => onSubmit(parseFormValues(values)),
   );
   const isEquipment = values.type === 'equipment';
-  const isTypeRefused = saveError?.code === 'has_active_bookings';
+
+  /** Shown above Save, because on a small phone the field at fault may have scrolled away. */
+  function describeFailure() {
+    if (hasErrors(errors)) return t('errors.validation_failed');
+    if (saveError?.code === 'has_active_bookings') {
+      return t('admin.resource.typeInUse', { count: saveError.details.bookingCount });
+    }
+    return saveError && formatError(saveError);
+  }
+  const failure = describeFailure();
 
   return (
     <>
@@ -43,12 +53,6 @@ export function ResourceForm({ values, isRow = false, onChange, onSubmit }) {
           options={createTypeOptions(t)}
           value={values.type}
           onChange={(type) => onChange({ type })}
-        />
-      )}
-      {isTypeRefused && (
-        <Notice
-          tone="danger"
-          message={t('admin.resource.typeInUse', { count: saveError.details.bookingCount })}
         />
       )}
       <View style={styles.row}>
@@ -89,7 +93,7 @@ export function ResourceForm({ values, isRow = false, onChange, onSubmit }) {
         value={values.bookable}
         onValueChange={(bookable) => onChange({ bookable })}
       />
-      {saveError && !isTypeRefused && <Notice tone="danger" message={formatError(saveError)} />}
+      {failure && <Notice tone="danger" message={failure} />}
       <Button label={t('common.save')} isLoading={isSaving} onPress={submitForm} />
     </>
   );

@@ -6,7 +6,7 @@ import { IconButton } from '../../IconButton';
 import { PanelButton } from './PanelButton';
 import { PanelHint, PanelRow } from './PanelParts';
 
-const MAX_BUTTON_NAME_LENGTH = 12;
+const MAX_LABEL_LENGTH = 16;
 
 /** The panel below the tiles while the tool is `zone`. */
 export function ZoneControls({ editor }) {
@@ -33,7 +33,8 @@ export function ZoneControls({ editor }) {
   }
 
   const { id, name } = zone;
-  const canShowName = id && name.length <= MAX_BUTTON_NAME_LENGTH;
+  const namedLabel = t('admin.zone.saveNamed', { name });
+  const canShowName = id && namedLabel.length <= MAX_LABEL_LENGTH;
   return (
     <>
       <PanelHint
@@ -43,7 +44,7 @@ export function ZoneControls({ editor }) {
       <PanelRow>
         <IconButton icon={X} label={t('common.cancel')} onPress={() => editor.selectTool('zone')} />
         <PanelButton
-          label={canShowName ? t('admin.zone.saveNamed', { name }) : t('admin.zone.save')}
+          label={canShowName ? namedLabel : t('admin.zone.save')}
           disabled={!canSave}
           isLoading={layout.queue.isSending}
           onPress={zoneTool.submitOutline}
