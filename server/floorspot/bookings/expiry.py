@@ -65,3 +65,5 @@ async def expire_bookings(session: AsyncSession, now: datetime) -> None:
     while batch := (await session.exec(statement)).all():
         await expire_overdue(session, batch, now)
         await session.commit()
+        if len(batch) < JOB_BATCH_SIZE:
+            return
