@@ -6,7 +6,7 @@ The expressions correlate to `memberships` and take the values of `build_today_p
 from datetime import datetime
 
 from sqlalchemy import JSON, and_, bindparam, exists, func, literal_column, select
-from sqlmodel import col, text
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
@@ -15,13 +15,14 @@ from floorspot.bookings.models import BookingRow
 from floorspot.bookings.predicates import is_active, overlaps
 from floorspot.floors.models import FloorRow
 from floorspot.organisations.models import MembershipRow
-from floorspot.resources.models import ResourceRow
+from floorspot.resources.models import ResourceRow, ResourceType
 
 _IS_SHARED_DESK_TODAY = and_(
     col(BookingRow.membership_id) == col(MembershipRow.id),
     col(MembershipRow.share_location),
-    # A literal, so that the partial index of the desk constraint applies.
-    text("bookings.resource_type = 'desk'"),
+    # Implied by the membership, but it lets a scan of the whole organisation use an index.
+    col(BookingRow.org_id) == bindparam("org_id"),
+    col(BookingRow.resource_type) == ResourceType.DESK,
     is_active(bindparam("now")),
     overlaps(bindparam("now"), bindparam("day_end")),
 )
