@@ -137,6 +137,13 @@ describe('zones', () => {
     expect(createScene({ floor, zones, resources: [room] }).wallLayers).toEqual([]);
   });
 
+  test("3D gives a room's zone walls in the room's state", () => {
+    const scene = createScene({ floor, zones, resources: [room] }, { is3d: true, availability });
+
+    const tones = scene.wallLayers.flatMap((layer) => Object.keys(layer.edges));
+    expect(new Set(tones)).toEqual(new Set(['slab', 'booked']));
+  });
+
   test('3D has a slab without any zone', () => {
     const { wallLayers } = createScene({ floor, zones: [], resources: [] }, { is3d: true });
 

@@ -6,7 +6,9 @@ import { createWallPaths, createWalls, sortWallsIntoLayers } from './walls';
 
 const ROOM_WALL_HEIGHT_M = 2.4;
 const LOW_WALL_HEIGHT_M = 0.6;
+/** In points. */
 const SLAB_THICKNESS = 14;
+const MIN_VISIBLE_WALL_HEIGHT = 1.8;
 
 /** Returns the IDs of the zones that hold one room and no desk, mapped to that room's ID. */
 export function findRoomZones(resources) {
@@ -53,8 +55,8 @@ function createSlabLayer({ floor, projection, camera }) {
 export function createWallLayers(context, placedZones) {
   if (context.camera.pitch === 0) return [];
   const walls = placedZones.flatMap(({ outline, tone, isRoom }) => {
-    const heightM = isRoom ? ROOM_WALL_HEIGHT_M : LOW_WALL_HEIGHT_M;
-    return createWalls(outline, heightM * context.projection.rise, tone);
+    const height = (isRoom ? ROOM_WALL_HEIGHT_M : LOW_WALL_HEIGHT_M) * context.projection.rise;
+    return height < MIN_VISIBLE_WALL_HEIGHT ? [] : createWalls(outline, height, tone);
   });
   return [createSlabLayer(context), ...sortWallsIntoLayers(walls).map(createWallPaths)];
 }
