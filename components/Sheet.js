@@ -54,6 +54,7 @@ function OpenSheet({
   heightRatio,
   isFixedHeight,
   isContentDraggable = true,
+  onOpened,
   onClose,
   onHeightChange,
   children,
@@ -89,6 +90,7 @@ function OpenSheet({
       backdropComponent={hasBackdrop ? Backdrop : undefined}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={(index) => index === 0 && onOpened?.()}
       onClose={onClose}
     >
       <BottomSheetScrollView
@@ -115,7 +117,8 @@ function OpenSheet({
 /**
  * A bottom sheet above the tabs that fits its scrolling content, up to `heightRatio` of the screen.
  * It hides while its screen is not focused. `children` mount on opening; keep the state of a text
- * input in a component among them, because they render one frame after the caller.
+ * input in a component among them, because they render one frame after the caller. Focus an
+ * input in `onOpened`, when the sheet has stopped moving.
  */
 export function Sheet({ isOpen, hasBackdrop = true, heightRatio = 0.9, ...props }) {
   const isFocused = useIsFocused();

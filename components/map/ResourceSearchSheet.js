@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useResourcesByName } from '../../hooks/useResourcesByName';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -48,14 +48,14 @@ function SearchResults({ query, onSelect }) {
   );
 }
 
-function SearchForm({ onSelect }) {
+function SearchForm({ inputRef, onSelect }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useResourcesByName(text);
   return (
     <>
       <SearchField
-        autoFocus
+        ref={inputRef}
         placeholder={t('map.search.placeholder')}
         value={text}
         onChangeText={setText}
@@ -70,6 +70,7 @@ function SearchForm({ onSelect }) {
 /** Finds a desk, room or piece of equipment by name on any floor. */
 export function ResourceSearchSheet({ isOpen, onSelect, onClose }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
 
   function selectResource(resource) {
     Keyboard.dismiss();
@@ -81,11 +82,11 @@ export function ResourceSearchSheet({ isOpen, onSelect, onClose }) {
     <Sheet
       isOpen={isOpen}
       isFixedHeight
-      heightRatio={1}
+      onOpened={() => inputRef.current?.focus()}
       title={t('map.search.title')}
       onClose={onClose}
     >
-      <SearchForm onSelect={selectResource} />
+      <SearchForm inputRef={inputRef} onSelect={selectResource} />
     </Sheet>
   );
 }

@@ -74,10 +74,12 @@ test('controls', async ({ server, openApp, capture, t }) => {
   await page.getByTestId('floor-title').click();
   await captureSheet('floors');
   await pressButton(page, t('map.search.title'));
-  await page.getByRole('searchbox').fill('4.1');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('4.1');
   await captureSheet('search');
   await pressButton(page, t('map.search.title'));
-  await page.getByRole('searchbox').fill('zzz');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('zzz');
   await captureSheet('search-empty');
   await pressButton(page, t('map.legend.title'));
   await captureSheet('legend');

@@ -6,7 +6,10 @@ import { projectPolygon } from './projection';
 const UNZONED_GRID_SIZE = 4;
 /** Counts that are closer than this on both axes, in points, are added up. */
 const MERGE_DISTANCE = { x: 66, y: 36 };
-const LABEL_OFFSETS = [0, -12, 12].flatMap((x) => [0, -10, 10].map((y) => ({ x, y })));
+/** Where a count may move to avoid a marker, nearest first. */
+const LABEL_OFFSETS = [0, -12, 12, -24, 24]
+  .flatMap((x) => [0, -10, 10, -20, 20, -30, 30].map((y) => ({ x, y })))
+  .sort((first, second) => Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y));
 
 function getGroupKey({ zoneId, x, y }, floor) {
   if (zoneId) return zoneId;
