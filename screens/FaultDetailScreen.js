@@ -27,7 +27,7 @@ function FaultDetails({ fault, isStaff }) {
       <Card>
         <ListRow
           leading={<IconTile icon={CATEGORY_ICONS[fault.category]} tone={tone} />}
-          title={t(`faults.category.${fault.category}`)}
+          title={t(`faults.category.${fault.category}.label`)}
           trailing={<Badge label={t(`faults.status.${fault.status}`)} tone={tone} />}
         />
         {fault.description !== '' && <AppText selectable>{fault.description}</AppText>}

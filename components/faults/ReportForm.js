@@ -43,7 +43,7 @@ export function ReportForm({ initialValues, refusedReport }) {
 
   const categoryOptions = FAULT_CATEGORIES.map((value) => ({
     value,
-    label: t(`faults.category.${value}`),
+    label: t(`faults.category.${value}.label`),
     icon: CATEGORY_ICONS[value],
   }));
 

@@ -15,7 +15,7 @@ export function ReportSummary({ report, tone, hasChevron }) {
   const { resource, category, description, createdAt } = report;
   // No-break spaces keep a date on one line.
   const age = formatAge(createdAt, now).replaceAll(' ', '\u00A0');
-  const facts = [t(`faults.category.${category}`), resource.floorName, age];
+  const facts = [t(`faults.category.${category}.label`), resource.floorName, age];
 
   return (
     <View style={styles.summary}>

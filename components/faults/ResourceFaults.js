@@ -25,7 +25,7 @@ export function ResourceFaults({ resource, faults, isQueueShown = true }) {
   const hiddenCount = faults.length - shownFaults.length;
 
   function formatFault({ description, category, status }) {
-    const summary = createExcerpt(description) || t(`faults.category.${category}`);
+    const summary = createExcerpt(description) || t(`faults.category.${category}.label`);
     return `${summary} · ${t(`faults.inlineStatus.${status}`)}`;
   }
 
