@@ -3,8 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
+import { PortalHost } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useId, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SheetContext } from '../context/SheetContext';
@@ -60,9 +61,21 @@ function OpenSheet({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const maxHeight = (useWindowDimensions().height - insets.top) * heightRatio;
+  const maxHeight = Math.floor((useWindowDimensions().height - insets.top) * heightRatio);
   const sheetRef = useRef(null);
+  const scrollRef = useRef(null);
   const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = Math.max(footerHeight, insets.bottom) + spacing.inset;
+
+  const footerName = useId();
+  const context = useMemo(
+    () => ({
+      footerName,
+      scrollToTop: () => scrollRef.current?.scrollTo({ y: 0, animated: false }),
+    }),
+    [footerName],
+  );
 
   useBackButton(true, () => sheetRef.current.close());
   useModalLayer('sheets', hasBackdrop);
@@ -94,22 +107,26 @@ function OpenSheet({
       onClose={onClose}
     >
       <BottomSheetScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(width, newHeight) => setContentHeight(newHeight)}
       >
-        <View
-          role="dialog"
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.inset }]}
-        >
+        <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
           {title && (
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
           )}
-          <SheetContext value>{children}</SheetContext>
+          <SheetContext value={context}>{children}</SheetContext>
         </View>
       </BottomSheetScrollView>
+      {/* The footer overlaps the content's padding, because only the content sizes the sheet. */}
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={{ marginTop: -footerHeight }}
+      >
+        <PortalHost name={footerName} />
+      </View>
     </BottomSheet>
   );
 }

@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a `Sheet`. */
-export const SheetContext = createContext(false);
+/** Inside a `Sheet`, its `{footerName, scrollToTop}`; otherwise null. */
+export const SheetContext = createContext(null);

@@ -81,6 +81,21 @@ test("another member's booking updates pin and sheet but not the range", async (
   await expect(page.getByTestId('own-booking')).toContainText('Desk 4.11 is yours');
 });
 
+test('a small phone shows Book, then its result, without scrolling', async ({
+  office,
+  openApp,
+}) => {
+  const { room } = await office.addFurnishedFloor();
+  const page = await openApp(await office.addMember(), { viewport: { width: 320, height: 568 } });
+  await tapPin(page, room.name);
+  await expect(getBookButton(page)).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: 'Report fault' }).scrollIntoViewIfNeeded();
+  await getBookButton(page).click();
+
+  await expect(page.getByText('Birch is yours')).toBeInViewport();
+});
+
 test('a tap on the timeline selects the free time there', async ({ office, openApp }) => {
   const { room } = await office.addFurnishedFloor();
   await createBooking(office.admin, room, '14:45', '16:00');

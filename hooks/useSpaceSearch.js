@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { getServerTime } from '../stores/clockStore';
 import { serializeRequestRange } from '../utils/bookings/requestRange';
@@ -10,7 +11,10 @@ import { usePagedQuery } from './usePagedQuery';
  */
 export function useSpaceSearch(filters, range) {
   const api = useApi();
+  const isFocused = useIsFocused();
   return usePagedQuery({
+    // A hidden tab must not search again after every booking in the organisation.
+    subscribed: isFocused,
     queryKey: ['spaceSearch', filters.type, filters, range],
     fetchPage(cursor) {
       const query = { ...filters, ...serializeRequestRange(range, getServerTime()), cursor };

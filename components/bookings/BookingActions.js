@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Timer from 'lucide-react-native/icons/timer';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useBookingActions } from '../../hooks/useBookingActions';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useNow, useOfficeTime } from '../../hooks/useClock';
@@ -12,6 +12,9 @@ import { spacing } from '../../styles/spacing';
 import { canCheckIn } from '../../utils/bookings/bookingState';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
+
+/** On a narrower screen the three actions fit one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 390;
 
 function CheckInPrompt({ booking, buttonProps }) {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ export function BookingActions({ booking }) {
   const { t } = useTranslation();
   const { checkIn, extend, release } = useBookingActions(booking);
   const { isAvailable: hasCalendar, addToCalendar } = useCalendar();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const look = { variant: 'text', isCompact: true, style: styles.action };
 
   return (
@@ -41,7 +45,7 @@ export function BookingActions({ booking }) {
       <View style={styles.row}>
         <Button
           {...look}
-          icon={Timer}
+          icon={hasIcons && Timer}
           label={t('bookings.extend.action')}
           aria-label={t('bookings.extend.longAction')}
           {...extend}
@@ -49,12 +53,17 @@ export function BookingActions({ booking }) {
         {hasCalendar && (
           <Button
             {...look}
-            icon={CalendarPlus}
+            icon={hasIcons && CalendarPlus}
             label={t('bookings.calendar.action')}
             onPress={() => addToCalendar(booking)}
           />
         )}
-        <Button {...look} icon={LogOut} label={t('bookings.release.action')} {...release} />
+        <Button
+          {...look}
+          icon={hasIcons && LogOut}
+          label={t('bookings.release.action')}
+          {...release}
+        />
       </View>
     </View>
   );

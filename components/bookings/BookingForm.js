@@ -4,6 +4,7 @@ import { useRangeSelection } from '../../hooks/useRangeSelection';
 import { parseRange } from '../../utils/time';
 import { Button } from '../Button';
 import { DayStrip } from '../DayStrip';
+import { SheetAction } from '../SheetAction';
 import { DayNotice } from './DayNotice';
 import { DayTimeline } from './DayTimeline';
 import { RangeChips } from './RangeChips';
@@ -50,13 +51,15 @@ export function BookingForm({
           onShowAlternatives={onShowAlternatives}
         />
       )}
-      <Button
-        testID="book-button"
-        label={formatBookLabel(range)}
-        disabled={!isOnline}
-        isLoading={isOnline && (isDefaultPending || flow.pendingResourceId !== null)}
-        onPress={() => flow.bookResource(resource, range)}
-      />
+      <SheetAction>
+        <Button
+          testID="book-button"
+          label={formatBookLabel(range)}
+          disabled={!isOnline}
+          isLoading={isOnline && (isDefaultPending || flow.pendingResourceId !== null)}
+          onPress={() => flow.bookResource(resource, range)}
+        />
+      </SheetAction>
     </>
   );
 }

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Timer from 'lucide-react-native/icons/timer';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBookingActions } from '../../hooks/useBookingActions';
 import { useActiveBookings } from '../../hooks/useBookings';
@@ -17,6 +17,9 @@ import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 
+/** On a narrower screen the two actions fit one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 function BookedRoom({ booking, onClose }) {
   const { t } = useTranslation();
   const { formatTime, formatTimezoneNote } = useOfficeTime();
@@ -27,6 +30,7 @@ function BookedRoom({ booking, onClose }) {
     t('bookings.panic.checkedInUntil', { time: formatTime(booking.end) }),
     formatTimezoneNote(booking.end),
   );
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const look = { variant: 'secondary', isCompact: true, style: styles.action };
   useAnnouncement(joinDetails(title, subtitle));
 
@@ -47,8 +51,18 @@ function BookedRoom({ booking, onClose }) {
         }
       />
       <View style={styles.actions}>
-        <Button {...look} icon={Timer} label={t('bookings.extend.longAction')} {...extend} />
-        <Button {...look} icon={LogOut} label={t('bookings.release.action')} {...release} />
+        <Button
+          {...look}
+          icon={hasIcons && Timer}
+          label={t('bookings.extend.longAction')}
+          {...extend}
+        />
+        <Button
+          {...look}
+          icon={hasIcons && LogOut}
+          label={t('bookings.release.action')}
+          {...release}
+        />
       </View>
     </Card>
   );

@@ -1,3 +1,5 @@
+import { useContext, useEffect } from 'react';
+import { SheetContext } from '../../context/SheetContext';
 import { useBookingFlow } from '../../hooks/useBookingFlow';
 import { useOfficeTime } from '../../hooks/useClock';
 import { useResourceOverview } from '../../hooks/useResourceOverview';
@@ -19,6 +21,11 @@ export function ResourceDetails({ resource, range }) {
     onBooked: (booking) =>
       booking.resourceId === resource.id ? view.showBooking(booking) : showBookingOnMap(booking),
   });
+
+  const { scrollToTop } = useContext(SheetContext);
+  useEffect(() => {
+    scrollToTop();
+  }, [scrollToTop, view.name, flow.conflict]);
 
   function chooseOtherTime() {
     view.showForm(getLocalDate(flow.conflict.range.start, timezone));

@@ -1,7 +1,7 @@
 import { HOUR, getDayRange, getInstant, getLocalDate, getLocalTime } from '../time';
 
 /** How much of a day a timeline shows at once. */
-export const VISIBLE_DURATION = 10.5 * HOUR;
+export const VISIBLE_DURATION = 11 * HOUR;
 
 const FIRST_VISIBLE_TIME = '08:00';
 // A quarter of an hour is narrower than a fingertip.
