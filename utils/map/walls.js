@@ -24,8 +24,13 @@ function getBaseY({ start, end }, x) {
   return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
 }
 
+function isWhollyAbove(upper, lower) {
+  return Math.max(upper.start.y, upper.end.y) < Math.min(lower.start.y, lower.end.y) - lower.height;
+}
+
 /** Returns `[back, front]` when one wall covers part of the other on screen, otherwise null. */
 function getOcclusion(first, second) {
+  if (isWhollyAbove(first, second) || isWhollyAbove(second, first)) return null;
   const left = Math.max(first.start.x, second.start.x);
   const right = Math.min(first.end.x, second.end.x);
   if (right - left < TOLERANCE) return null;
