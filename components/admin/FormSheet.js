@@ -20,7 +20,7 @@ function FormState({ initialValues, onChange, children }) {
  * A sheet, open while mounted, whose `children` are a function of `{values, onChange(changes)}`.
  * Dismissing it with changed values asks first, and reopens it with them if the admin declines.
  */
-export function FormSheet({ title, initialValues, onClose, children }) {
+export function FormSheet({ title, initialValues, onOpened, onClose, children }) {
   const { t } = useTranslation();
   const [changedValues, setChangedValues] = useState(null);
   const [isOpen, setIsOpen] = useState(true);
@@ -32,7 +32,7 @@ export function FormSheet({ title, initialValues, onClose, children }) {
   }
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={handleClose}>
+    <Sheet isOpen={isOpen} title={title} onOpened={onOpened} onClose={handleClose}>
       <FormState initialValues={changedValues ?? initialValues} onChange={setChangedValues}>
         {children}
       </FormState>

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useTranslation } from '../../hooks/useTranslation';
 import { validateName } from '../../utils/admin/validation';
@@ -6,7 +7,7 @@ import { Notice } from '../Notice';
 import { TextField } from '../TextField';
 import { FormSheet } from './FormSheet';
 
-function NameForm({ values, onChange, placeholder, autoFocus, onSubmit, children }) {
+function NameForm({ values, onChange, placeholder, inputRef, onSubmit, children }) {
   const { t, formatError } = useTranslation();
   const { errors, isSaving, saveError, submitForm } = useFormSubmission(
     { name: validateName(values.name, t) },
@@ -16,11 +17,11 @@ function NameForm({ values, onChange, placeholder, autoFocus, onSubmit, children
   return (
     <>
       <TextField
+        ref={inputRef}
         label={t('admin.name')}
         value={values.name}
         placeholder={placeholder}
         error={errors.name}
-        autoFocus={autoFocus}
         selectTextOnFocus
         returnKeyType="done"
         onChangeText={(name) => onChange({ name })}
@@ -35,9 +36,15 @@ function NameForm({ values, onChange, placeholder, autoFocus, onSubmit, children
 
 /** Asks for a name. `onSubmit(name)` returns a promise, whose error is shown in the sheet. */
 export function NameSheet({ title, initialName, onClose, ...formProps }) {
+  const inputRef = useRef(null);
   return (
-    <FormSheet title={title} initialValues={{ name: initialName }} onClose={onClose}>
-      {(form) => <NameForm {...form} {...formProps} />}
+    <FormSheet
+      title={title}
+      initialValues={{ name: initialName }}
+      onOpened={initialName ? undefined : () => inputRef.current?.focus()}
+      onClose={onClose}
+    >
+      {(form) => <NameForm {...form} {...formProps} inputRef={inputRef} />}
     </FormSheet>
   );
 }

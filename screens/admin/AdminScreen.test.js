@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeError } from '../../dev/server.fake';
 import { ImagePickerError } from '../../services/imageConversion';
 import { createFloor } from '../../test/fixtures';
+import { pressButton } from '../../test/pressButton';
 import { createServer, renderApp } from '../../test/renderApp';
 
 const FLOOR = createFloor();
@@ -10,7 +11,6 @@ const IMAGE = { uri: 'file:///plan.png', mimeType: 'image/png' };
 const PLAN = { url: '/files/new', darkUrl: '/files/new-dark', widthPx: 1000, heightPx: 500 };
 const UPLOAD_RESPONSE = { status: 201, body: JSON.stringify(PLAN) };
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const typeText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const getBodies = (server, route) => server.findRequests(route).map((request) => request.body);

@@ -56,7 +56,7 @@ export function AttributeField({ values: { attributes, attributeText }, error, o
           value={attributeText ?? ''}
           placeholder={t('admin.resource.otherAttributePlaceholder')}
           error={error}
-          autoFocus
+          autoFocus={attributeText === ''}
           returnKeyType="done"
           trailing={
             <Touchable

@@ -17,13 +17,11 @@ function ResourceSheet({ title, fields, isRow, tool }) {
 function ZoneSheet({ zoneTool }) {
   const { t } = useTranslation();
   const { id, name } = zoneTool.zone;
-  const initialName = id ? name : zoneTool.suggestName();
   return (
     <NameSheet
       title={id ? t('admin.zone.edit') : t('admin.zone.add')}
-      initialName={initialName}
+      initialName={id ? name : zoneTool.suggestName()}
       placeholder={t('admin.zone.placeholder')}
-      autoFocus={!initialName}
       onSubmit={zoneTool.saveZone}
       onClose={zoneTool.closeForm}
     >

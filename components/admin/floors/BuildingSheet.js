@@ -26,7 +26,6 @@ export function BuildingSheet({ building, onClose }) {
       title={isNew ? t('admin.building.add') : t('admin.building.edit')}
       initialName={building.name}
       placeholder={t('admin.building.placeholder')}
-      autoFocus={isNew}
       onSubmit={saveName}
       onClose={onClose}
     >
