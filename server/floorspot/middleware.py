@@ -1,4 +1,4 @@
-from starlette.datastructures import MutableHeaders
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from floorspot.clock import Clock
@@ -34,10 +34,16 @@ class PayloadTooLargeMiddleware:
 
         async def send_or_replace(message: Message) -> None:
             nonlocal is_replaced
-            if message.get("status") == PayloadTooLargeError.status_code:
+            if _is_plain_text_413(message):
                 is_replaced = True
                 await render_error(PayloadTooLargeError())(scope, receive, send)
             elif not is_replaced:
                 await send(message)
 
         await self._app(scope, receive, send_or_replace)
+
+
+def _is_plain_text_413(message: Message) -> bool:
+    if message.get("status") != PayloadTooLargeError.status_code:
+        return False
+    return Headers(scope=message)["Content-Type"].startswith("text/plain")

@@ -24,6 +24,10 @@ MAX_DESCRIPTION_LENGTH = 500
 MIN_YEAR = 2000
 MAX_YEAR = 2200
 
+# The joiners U+200C and U+200D are absent, because they change how Persian and emoji are written.
+_INVISIBLE_CHARACTERS = re.compile(
+    "[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]"
+)
 _PHONE_PATTERN = re.compile(r"\(?\+?(?:[ ()./-]*[0-9]){2,20}\)?")
 
 
@@ -47,6 +51,11 @@ def create_field_error(field_code: str, message: str) -> PydanticCustomError:
     )
 
 
+def remove_invisible_characters(text: str) -> str:
+    """Drop the direction marks, soft hyphens and zero-width spaces that pasted text carries."""
+    return _INVISIBLE_CHARACTERS.sub("", text)
+
+
 def _reject_nul(text: str) -> str:
     if "\x00" in text:
         raise create_field_error("invalid", "Text must not contain the NUL character.")
@@ -54,7 +63,8 @@ def _reject_nul(text: str) -> str:
 
 
 def _normalize_line(text: str) -> str:
-    return unicodedata.normalize("NFC", " ".join(_reject_nul(text).split()))
+    words = remove_invisible_characters(_reject_nul(text)).split()
+    return unicodedata.normalize("NFC", " ".join(words))
 
 
 def _require_text(text: str) -> str:
@@ -65,9 +75,10 @@ def _require_text(text: str) -> str:
 
 def normalize_email(address: str) -> str:
     """Return `address` trimmed and in lower case. Raises `ValueError` if it is malformed."""
+    address = remove_invisible_characters(address).strip()
     try:
         # test_environment turns DNS look-ups off and admits the reserved top-level domain.
-        return validate_email(address.strip(), test_environment=True).normalized.lower()
+        return validate_email(address, test_environment=True).normalized.lower()
     except EmailNotValidError as error:
         raise create_field_error("invalid_email", str(error)) from error
 

@@ -1,6 +1,9 @@
 """Behaviour that every route shares."""
 
+from io import BytesIO
+
 import pytest
+from PIL import Image
 
 from floorspot.main import MAX_BODY_BYTES
 
@@ -51,6 +54,15 @@ def test_oversized_body_gives_413(client, content):
     response = client.post("/auth/code", content=content, headers=JSON_HEADERS)
 
     assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+
+
+def test_413_of_a_route_keeps_its_own_code(client, admin_headers):
+    image = BytesIO()
+    Image.new("1", (12000, 10000)).save(image, "PNG")
+
+    response = client.post("/admin/plan-images", files={"file": image}, headers=admin_headers)
+
+    assert (response.status_code, response.json()["code"]) == (413, "image_too_large")
 
 
 @pytest.mark.parametrize("encoding", ["zstd", "br", "gzip"])

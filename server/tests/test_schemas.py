@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import pytest
 from pydantic import TypeAdapter, ValidationError
 
-from floorspot.schemas import Description, Instant, Name, Timezone
+from floorspot.schemas import Description, EmailAddress, Instant, Name, Timezone
 
 
 @pytest.mark.parametrize(
@@ -22,10 +22,19 @@ def test_input_is_normalised(field_type, value, expected):
     assert TypeAdapter(field_type).validate_python(value) == expected
 
 
+@pytest.mark.parametrize("field_type", [EmailAddress, Name])
+@pytest.mark.parametrize("template", ["\u200b{}", "\u202a{}\u202c", "\u2068 {} \u2069"])
+def test_invisible_marks_of_pasted_text_are_removed(field_type, template):
+    text = "ann@example.com"
+
+    assert TypeAdapter(field_type).validate_python(template.format(text)) == text
+
+
 @pytest.mark.parametrize(
     ("field_type", "value"),
     [
         pytest.param(Name, " \u00a0", id="blank name"),
+        pytest.param(Name, "\u200b", id="invisible name"),
         pytest.param(Name, "a" * 101, id="long name"),
         pytest.param(Name, "a\x00", id="NUL in name"),
         pytest.param(Description, "a" * 501, id="long description"),

@@ -7,7 +7,8 @@ semicolons, tabs or one malformed entry.
 import re
 from dataclasses import dataclass
 
-INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+from floorspot.schemas import remove_invisible_characters
+
 LINE_PREFIX = re.compile(r"^\s*(?:(?:to|cc|bcc|from|an|von):|[-*•]\s|\d+[.)]\s)", re.IGNORECASE)
 MAILTO_LINK = re.compile(r"\[mailto:([^\[\]]*)\]", re.IGNORECASE)
 MAILTO_SCHEME = re.compile("^mailto:", re.IGNORECASE)
@@ -35,7 +36,7 @@ class AddressEntry:
 
 def parse_address_list(text: str) -> list[AddressEntry]:
     """Split `text` into entries, in order. Malformed entries are kept, to be reported."""
-    text = MAILTO_LINK.sub(r"<\1>", INVISIBLE_CHARACTERS.sub("", text))
+    text = MAILTO_LINK.sub(r"<\1>", remove_invisible_characters(text))
     return [
         entry
         for line in text.splitlines()
