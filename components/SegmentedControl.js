@@ -5,10 +5,13 @@ import { surfaces } from '../styles/surfaces';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** One choice among `options`, each `{value, label}`. */
-export function SegmentedControl({ options, value, onChange, style }) {
+/**
+ * One choice among `options`, each `{value, label}`. It takes all available width, also from its
+ * siblings in a row, unless `isCompact` sizes it to its labels.
+ */
+export function SegmentedControl({ options, value, isCompact = false, onChange, style }) {
   // Segments are equally wide unless a label needs more than its share.
-  const segmentWidth = { minWidth: `${88 / options.length}%` };
+  const segmentWidth = !isCompact && { flexGrow: 1, minWidth: `${88 / options.length}%` };
   return (
     <View role="radiogroup" style={[surfaces.control, styles.track, style]}>
       {options.map((option) => {
@@ -41,7 +44,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: radii.full },
-  segment: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
+  segment: { flexShrink: 1, paddingVertical: 3 },
   thumb: {
     flexGrow: 1,
     alignItems: 'center',
