@@ -4,13 +4,16 @@
  */
 
 // Hermes on iOS mislabels the output of `formatToParts`, which dayjs needs for time zones. The
-// polyfills load in dependency order, before dayjs.
+// polyfills load in dependency order, before dayjs. They replace Hermes's `NumberFormat` too, so it
+// needs the data of every language of the app.
 import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/de.js';
 import '@formatjs/intl-numberformat/polyfill.js';
 import '@formatjs/intl-numberformat/locale-data/en.js';
+import '@formatjs/intl-numberformat/locale-data/de.js';
 import '@formatjs/intl-datetimeformat/polyfill-force.js';
 import '@formatjs/intl-datetimeformat/locale-data/en.js';
 import '@formatjs/intl-datetimeformat/add-all-tz.js';
