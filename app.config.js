@@ -1,7 +1,16 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
 const BACKGROUND_COLOR = '#201925';
 const permissionTexts = require('./locales/native/en.json').ios;
+
+/** All notifications are local, and a free Apple account cannot sign an app with push. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
 
 module.exports = {
   name: 'Floorspot',
@@ -15,7 +24,11 @@ module.exports = {
   primaryColor: '#B524D6',
   icon: './assets/icon.png',
   locales: { en: './locales/native/en.json', de: './locales/native/de.json' },
-  ios: { bundleIdentifier: 'app.floorspot', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.floorspot',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { LSApplicationQueriesSchemes: ['tel'] },
+  },
   android: {
     package: 'app.floorspot',
     allowBackup: false,
@@ -25,13 +38,15 @@ module.exports = {
     },
     // Lets a reminder fire at its exact time instead of in the system's next batch.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // WRITE_EXTERNAL_STORAGE stays, because the camera needs it below Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
+    // A plugin's changes are applied after those of the plugins that follow it.
+    withoutPushEntitlement,
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-calendar',
@@ -48,7 +63,8 @@ module.exports = {
         microphonePermission: false,
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    // A right-to-left layout would mirror the plan's labels but not its pins.
+    ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#B524D6' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
