@@ -28,7 +28,12 @@ function Startup() {
     if (isReady) device.hideSplashScreen();
   }, [isReady, device]);
 
-  return isReady ? <RootNavigator /> : null;
+  if (!isReady) return null;
+  return (
+    <ErrorBoundary>
+      <RootNavigator />
+    </ErrorBoundary>
+  );
 }
 
 /** `services` are the device capabilities, which the entry point chooses. */
@@ -38,9 +43,7 @@ export function App({ services }) {
       <GestureHandlerRootView style={styles.root}>
         <SafeAreaProvider>
           <StatusBar style="light" />
-          <ErrorBoundary>
-            <Startup />
-          </ErrorBoundary>
+          <Startup />
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>

@@ -10,6 +10,7 @@ import { imagePicker } from './services/imagePicker';
 import { createNetwork } from './services/network';
 import { photoStorage } from './services/photoStorage';
 import { createPushGateway } from './services/pushGateway';
+import { screenReader } from './services/screenReader';
 import { tokenStorage } from './services/tokenStorage';
 
 const services = {
@@ -22,6 +23,7 @@ const services = {
   network: createNetwork(API_URL),
   photoStorage,
   pushGateway: createPushGateway(),
+  screenReader,
   tokenStorage,
 };
 

@@ -1,8 +1,9 @@
+import { useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { useBackButton, useModalLayer } from '../hooks/useOverlay';
+import { useServices } from '../context/ServicesContext';
+import { useModalLayer } from '../hooks/useOverlay';
 import { colors } from '../styles/colors';
 import { radii, spacing } from '../styles/spacing';
 import { surfaces } from '../styles/surfaces';
@@ -20,8 +21,8 @@ const ICON_SIZE = 68;
  */
 export function Dialog({ icon: Icon, title, message, isDestructive, onClose, children }) {
   const isMotionReduced = useReducedMotion();
-  useAnnouncement(title);
-  useBackButton(true, onClose);
+  const { screenReader } = useServices();
+  const titleRef = useRef(null);
   useModalLayer('dialogs', true);
 
   return (
@@ -33,16 +34,29 @@ export function Dialog({ icon: Icon, title, message, isDestructive, onClose, chi
         animationIn={isMotionReduced ? 'fadeIn' : 'zoomIn'}
         animationInTiming={180}
         hasBackdrop={false}
+        onBackButtonPress={onClose}
+        onModalShow={() => screenReader.moveFocus(titleRef.current)}
         style={styles.modal}
       >
-        <View role="alertdialog" aria-label={title} style={[surfaces.card, styles.dialog]}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[surfaces.card, styles.dialog]}
+        >
           <ScrollView bounces={false}>
             <Gradient name={isDestructive ? 'panic' : 'band'} style={styles.band} />
             <View style={styles.content}>
               <View style={styles.icon}>
                 <Icon size={30} color={isDestructive ? colors.booked : colors.textAccent} />
               </View>
-              <AppText role="heading" variant="heading" align="center" style={styles.title}>
+              <AppText
+                ref={titleRef}
+                role="heading"
+                variant="heading"
+                align="center"
+                style={styles.title}
+              >
                 {title}
               </AppText>
               {Boolean(message) && (

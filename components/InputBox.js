@@ -27,7 +27,7 @@ export function InputBox({ icon: Icon, trailing, footer, isInvalid, onFocus, onB
         {Icon && <Icon size={18} color={colors.textSecondary} />}
         <Input
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.textAccent}
+          selectionColor={colors.accent}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {

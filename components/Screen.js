@@ -1,7 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOverlayStore } from '../stores/overlayStore';
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/spacing';
 import { OfflineBanner } from './OfflineBanner';
@@ -15,9 +17,17 @@ export function Screen({ header, offlineMessage, footer, children, ...headerProp
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const paddingBottom = isTab ? 0 : insets.bottom;
+  const isFocused = useIsFocused();
+  // A sheet avoids its own keyboard; resizing the screen below it would move the plan.
+  const isCovered = useOverlayStore((state) => state.openCounts.sheets > 0);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isFocused && !isCovered}
+      keyboardVerticalOffset={-paddingBottom}
+      style={styles.screen}
+    >
       <ScreenHeader hasBackButton={!isTab} {...headerProps}>
         {header}
       </ScreenHeader>

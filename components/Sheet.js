@@ -5,9 +5,10 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { PortalHost } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useId, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../context/ServicesContext';
 import { SheetContext } from '../context/SheetContext';
 import { useBackButton, useModalLayer } from '../hooks/useOverlay';
 import { useTranslation } from '../hooks/useTranslation';
@@ -37,12 +38,17 @@ function Background({ style }) {
 }
 
 /** The grip. It is a button too, so that closing needs no gesture. */
-function Handle() {
+function Handle({ buttonRef }) {
   const { close } = useBottomSheet();
   const { t } = useTranslation();
   return (
     <View style={styles.handle}>
-      <Touchable aria-label={t('common.close')} onPress={() => close()} style={styles.handleButton}>
+      <Touchable
+        ref={buttonRef}
+        aria-label={t('common.close')}
+        onPress={() => close()}
+        style={styles.handleButton}
+      >
         <View style={styles.grip} />
       </Touchable>
     </View>
@@ -60,10 +66,13 @@ function OpenSheet({
   onHeightChange,
   children,
 }) {
+  const { screenReader } = useServices();
   const insets = useSafeAreaInsets();
   const maxHeight = Math.floor((useWindowDimensions().height - insets.top) * heightRatio);
   const sheetRef = useRef(null);
   const scrollRef = useRef(null);
+  const handleRef = useRef(null);
+  const renderHandle = useCallback(() => <Handle buttonRef={handleRef} />, []);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = Math.max(footerHeight, insets.bottom) + spacing.inset;
@@ -77,7 +86,8 @@ function OpenSheet({
     [footerName],
   );
 
-  useBackButton(true, () => sheetRef.current.close());
+  const closeSheet = () => sheetRef.current.close();
+  useBackButton(true, closeSheet);
   useModalLayer('sheets', hasBackdrop);
 
   const height = isFixedHeight ? maxHeight : Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
@@ -85,6 +95,12 @@ function OpenSheet({
     onHeightChange?.(height);
     return () => onHeightChange?.(0);
   }, [height, onHeightChange]);
+
+  function handleIndexChange(index) {
+    if (index !== 0) return;
+    if (onOpened) onOpened();
+    else screenReader.moveFocus(handleRef.current);
+  }
 
   return (
     <BottomSheet
@@ -102,8 +118,8 @@ function OpenSheet({
       animationConfigs={ANIMATION}
       backdropComponent={hasBackdrop ? Backdrop : undefined}
       backgroundComponent={Background}
-      handleComponent={Handle}
-      onChange={(index) => index === 0 && onOpened?.()}
+      handleComponent={renderHandle}
+      onChange={handleIndexChange}
       onClose={onClose}
     >
       <BottomSheetScrollView
@@ -111,7 +127,12 @@ function OpenSheet({
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(width, newHeight) => setContentHeight(newHeight)}
       >
-        <View role="dialog" aria-label={title} style={[styles.content, { paddingBottom }]}>
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={closeSheet}
+          style={[styles.content, { paddingBottom }]}
+        >
           {title && (
             <AppText role="heading" variant="heading">
               {title}
@@ -135,7 +156,8 @@ function OpenSheet({
  * A bottom sheet above the tabs that fits its scrolling content, up to `heightRatio` of the screen.
  * It hides while its screen is not focused. `children` mount on opening; keep the state of a text
  * input in a component among them, because they render one frame after the caller. Focus an
- * input in `onOpened`, when the sheet has stopped moving.
+ * input in `onOpened`, when the sheet has stopped moving; without it, the screen reader's focus
+ * moves to the grip.
  */
 export function Sheet({ isOpen, hasBackdrop = true, heightRatio = 0.9, ...props }) {
   const isFocused = useIsFocused();

@@ -11,6 +11,7 @@ import { fakeImagePicker } from './imagePicker.fake';
 import { createNetwork } from './network.fake';
 import { fakePhotoStorage } from './photoStorage.fake';
 import { createFakePushGateway } from './push.fake';
+import { screenReader } from './screenReader.fake';
 import { tokenStorage } from './tokenStorage.fake';
 
 // The bottom sheet calls this method of React Native, which react-native-web has by its old name.
@@ -30,6 +31,7 @@ const services = {
   network: createNetwork(apiUrl),
   photoStorage: fakePhotoStorage,
   pushGateway: createFakePushGateway({ log: console.info, ...pushOptions }),
+  screenReader,
   tokenStorage,
 };
 

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useServices } from '../context/ServicesContext';
 
 /** Has the screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message) {
+  const { screenReader } = useServices();
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) screenReader.announceMessage(message);
+  }, [screenReader, message]);
 }

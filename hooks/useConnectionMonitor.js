@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useConnectionStore } from '../stores/connectionStore';
+import { useAnnouncement } from './useAnnouncement';
 import { useApi } from './useApi';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
+import { useTranslation } from './useTranslation';
 
 const PROBE_INTERVAL = 4000;
 
@@ -14,13 +16,20 @@ const probeServer = (api) => api.get('/health').catch(() => {});
 export function useConnectionMonitor() {
   const api = useApi();
   const { network } = useServices();
+  const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
+  useAnnouncement(!isOnline && t('common.offline.title'));
 
   useEffect(() => {
     const { markOffline } = useConnectionStore.getState();
     return network.subscribe((isConnected) => (isConnected ? probeServer(api) : markOffline()));
   }, [api, network]);
+
+  // The system cancels requests in the background, which marks the app offline.
+  useEffect(() => {
+    if (isAppActive && !useConnectionStore.getState().isOnline) probeServer(api);
+  }, [api, isAppActive]);
 
   useEffect(() => {
     if (isOnline || !isAppActive) return undefined;

@@ -8,7 +8,7 @@ import { EmailScreen } from '../screens/auth/EmailScreen';
 import { MembershipLookupScreen } from '../screens/auth/MembershipLookupScreen';
 import { NameScreen } from '../screens/auth/NameScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
-import { linking } from './linking';
+import { LINK_PREFIXES } from './linking';
 import { navigationTheme } from './theme';
 
 const Stack = createNativeStackNavigator();
@@ -20,7 +20,7 @@ const STAGE_SCREENS = {
 };
 
 // The later stages leave a deep link alone, so that the member's app opens it.
-const SIGN_IN_LINKING = { prefixes: linking.prefixes, config: { screens: { Welcome: 'sign-in' } } };
+const SIGN_IN_LINKING = { prefixes: LINK_PREFIXES, config: { screens: { Welcome: 'sign-in' } } };
 
 /** The screens of one `stage` of `useSignInStage`. */
 export function GuestRoot({ stage }) {

@@ -13,7 +13,6 @@ import {
 } from '../hooks/usePushDelivery';
 import { useOwnQueryClient, usePersistOptions } from '../hooks/useQueryClients';
 import { useReportSender } from '../hooks/useReportSender';
-import { linking } from './linking';
 import { MemberNavigator } from './MemberNavigator';
 import { navigationTheme } from './theme';
 
@@ -30,7 +29,7 @@ function BackgroundTasks() {
   return null;
 }
 
-function MemberNavigation() {
+function MemberNavigation({ linking }) {
   if (useIsRestoring()) return null;
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
@@ -43,13 +42,13 @@ function MemberNavigation() {
 }
 
 /** The app of one membership, with a cache of its own. */
-export function MemberRoot({ membershipId }) {
+export function MemberRoot({ membershipId, linking }) {
   return (
     <PersistQueryClientProvider
       client={useOwnQueryClient()}
       persistOptions={usePersistOptions(membershipId)}
     >
-      <MemberNavigation />
+      <MemberNavigation linking={linking} />
     </PersistQueryClientProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { useMembership } from '../hooks/useAccount';
@@ -10,6 +10,8 @@ import { surfaces } from '../styles/surfaces';
 import { getInitials } from '../utils/initials';
 
 const MAX_BADGE_COUNT = 9;
+// iOS has no trait for `tablist`; VoiceOver reads the children of a `tabbar` as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 function MemberInitials({ color }) {
   const { displayName, email } = useMembership();
@@ -30,11 +32,12 @@ function MemberInitials({ color }) {
   );
 }
 
-function Tab({ label, icon: Icon = MemberInitials, isSelected, onPress }) {
+function Tab({ label, valueText, icon: Icon = MemberInitials, isSelected, onPress }) {
   return (
     <Touchable
       role="tab"
       aria-label={label}
+      aria-valuetext={valueText}
       aria-selected={isSelected}
       onPress={onPress}
       style={styles.tab}
@@ -56,9 +59,11 @@ function Tab({ label, icon: Icon = MemberInitials, isSelected, onPress }) {
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { t } = useTranslation();
+  const count = useUnreadCount();
+  const unreadText = count > 0 ? t('notifications.unreadCount', { count }) : undefined;
   return (
     <View
-      role="tablist"
+      accessibilityRole={BAR_ROLE}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.control) }]}
     >
       {state.routes.map((route, index) => (
@@ -66,6 +71,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
           key={route.key}
           label={t(`common.tabs.${route.name}`)}
           icon={descriptors[route.key].options.tabBarIcon}
+          valueText={route.name === 'More' ? unreadText : undefined}
           isSelected={index === state.index}
           onPress={() => navigation.navigate(route.name)}
         />

@@ -60,6 +60,7 @@ function createServices({ server, token }) {
       deletePhoto: jest.fn(),
     },
     pushGateway: createFakePushGateway(),
+    screenReader: { announceMessage: jest.fn(), moveFocus: jest.fn() },
     tokenStorage: { loadToken: async () => token, saveToken: jest.fn(), clearToken: jest.fn() },
   };
 }
