@@ -40,7 +40,11 @@ async function refetchQueries(queryClient, queryKey) {
 
 function patchAvailability(queryClient, event) {
   for (const { queryKey, state } of findQueries(queryClient, ['availability', event.floorId])) {
-    if (state.data) queryClient.setQueryData(queryKey, applyBookingEvent(state.data, event));
+    if (state.data) {
+      // The offline copy prefers the floors that were fetched last, and a patch is no fetch.
+      const options = { updatedAt: state.dataUpdatedAt };
+      queryClient.setQueryData(queryKey, applyBookingEvent(state.data, event), options);
+    }
     // The patch replaces neither an outstanding refetch nor a response that is in flight.
     if (state.isInvalidated || state.fetchStatus === 'fetching') {
       refetchQueries(queryClient, queryKey);

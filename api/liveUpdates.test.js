@@ -37,6 +37,15 @@ test('a booking event patches the availability without a request', async () => {
   expect(fetchAvailability).toHaveBeenCalledTimes(1);
 });
 
+test('a booking event keeps the time at which the availability was fetched', () => {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(AVAILABILITY_KEY, FREE_DAY, { updatedAt: 1000 });
+
+  createEventHandler(queryClient)(BOOKING_EVENT);
+
+  expect(queryClient.getQueryState(AVAILABILITY_KEY).dataUpdatedAt).toBe(1000);
+});
+
 test('a response that was in flight does not overwrite a booking event', async () => {
   const fetchAvailability = jest
     .fn()
