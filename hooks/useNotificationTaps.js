@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { setTappedPayload, useNotificationTapStore } from '../stores/notificationTapStore';
-import { parseRange } from '../utils/time';
 import { useAccount, useMembership } from './useAccount';
 import { useApi } from './useApi';
 import { useCentreOnResource } from './useCentreOnResource';
 import { useErrorToast } from './useErrorToast';
 import { useSwitchOrganisation } from './useSession';
+import { useShowBooking } from './useShowBooking';
 import { useUpcomingBookings } from './useUpcomingBookings';
 
 /** A payload does not name its organisation, so each of `orgIds` is asked in turn. */
@@ -40,21 +40,20 @@ export function useNotificationTaps() {
   const { orgId } = useMembership();
   const bookingsQuery = useUpcomingBookings();
   const centreOnResource = useCentreOnResource();
+  const showBooking = useShowBooking();
   const switchOrganisation = useSwitchOrganisation();
   const showError = useErrorToast();
   const tappedPayload = useNotificationTapStore((state) => state.payload);
 
   async function openPayload(payload) {
     const booking = bookingsQuery.data?.find(({ id }) => id === payload.bookingId);
-    const openSheet = (resource) =>
-      centreOnResource(resource, { shouldOpenSheet: true, range: booking && parseRange(booking) });
 
     let subject;
     try {
       const orgIds = new Set([orgId, ...memberships.map((membership) => membership.orgId)]);
       subject = await findInOrganisations(orgIds, (headers) => fetchSubject(api, payload, headers));
     } catch (error) {
-      if (booking) openSheet(booking.resource);
+      if (booking) showBooking(booking);
       else showError(error, () => setTappedPayload(payload));
       return;
     }
@@ -68,8 +67,10 @@ export function useNotificationTaps() {
       setTappedPayload(payload);
     } else if (payload.faultId) {
       navigation.navigate('FaultDetail', { faultId: payload.faultId });
+    } else if (booking) {
+      showBooking(booking);
     } else {
-      openSheet(subject.item);
+      centreOnResource(subject.item, { shouldOpenSheet: true });
     }
   }
 
