@@ -3,6 +3,7 @@ import { clearOfflineCache } from '../api/offlineCache';
 import { useServices } from '../context/ServicesContext';
 import { restorePersistedStores } from '../stores/createPersistedStore';
 import { useMapStore } from '../stores/mapStore';
+import { cancelPendingActions } from '../stores/overlayStore';
 import { useSessionStore } from '../stores/sessionStore';
 
 /** Loads the stored session and preferences, and returns true when they are ready. */
@@ -35,25 +36,36 @@ export function useStartSession() {
   );
 }
 
+/** Discards the state that belongs to the screens of the open organisation. */
+export function resetScreenState() {
+  useMapStore.getState().resetMap();
+  cancelPendingActions();
+}
+
+/** Returns a function that removes the offline copy, downloads and notifications from this phone. */
+export function useClearOfficeData() {
+  const { files, pushGateway } = useServices();
+  return useCallback(
+    () => Promise.all([clearOfflineCache(), files.clearDownloads(), pushGateway.clear()]),
+    [files, pushGateway],
+  );
+}
+
 /** Returns a function that removes the session and its data from this phone. */
 export function useEndSession() {
-  const { tokenStorage, files, pushGateway } = useServices();
+  const { tokenStorage } = useServices();
+  const clearOfficeData = useClearOfficeData();
   return useCallback(async () => {
     useSessionStore.getState().clearSession();
-    useMapStore.getState().resetMap();
-    await Promise.all([
-      tokenStorage.clearToken(),
-      clearOfflineCache(),
-      files.clearDownloads(),
-      pushGateway.clear(),
-    ]);
-  }, [tokenStorage, files, pushGateway]);
+    resetScreenState();
+    await Promise.all([tokenStorage.clearToken(), clearOfficeData()]);
+  }, [tokenStorage, clearOfficeData]);
 }
 
 /** Returns a function that opens the app in the organisation `orgId`. */
 export function useSwitchOrganisation() {
   return useCallback((orgId) => {
-    useMapStore.getState().resetMap();
+    resetScreenState();
     useSessionStore.getState().selectOrganisation(orgId);
   }, []);
 }

@@ -31,6 +31,13 @@ export function requestConfirmation(question) {
   });
 }
 
+/** Declines an open question and hides a toast with an action, before their screens are discarded. */
+export function cancelPendingActions() {
+  const { confirmation, toast } = useOverlayStore.getState();
+  confirmation?.answer(false);
+  if (toast?.action) hideToast();
+}
+
 export function changeOpenCount(layer, difference) {
   useOverlayStore.setState(({ openCounts }) => ({
     openCounts: { ...openCounts, [layer]: openCounts[layer] + difference },
