@@ -18,7 +18,7 @@ export const useMapStore = createPersistedStore(
     selectFloor: (floorId) =>
       set({ floorId, lastViewedFloorId: floorId, selectedResourceId: null, focus: null }),
     setRange: (range) => set({ range }),
-    selectResource: (selectedResourceId) => set({ selectedResourceId }),
+    selectResource: (selectedResourceId) => set({ selectedResourceId, focus: null }),
     focusResource: (resource, { shouldOpenSheet = false, range = null, ...details } = {}) =>
       set({
         floorId: resource.floorId,
@@ -27,7 +27,6 @@ export const useMapStore = createPersistedStore(
         selectedResourceId: shouldOpenSheet ? resource.id : null,
         focus: { resourceId: resource.id, ...details },
       }),
-    clearFocus: () => set({ focus: null }),
     resetMap: () => set(INITIAL_STATE),
   }),
   {

@@ -46,7 +46,7 @@ export function FloorContent({
     ...insets,
     pins: selection.visiblePins,
     notice: renderNotice(),
-    onPinPress: selection.selectPin,
+    onPinPress: selection.selectResource,
   };
   if (isListShown) {
     const refetch = () => Promise.all([layoutQuery.refetch(), availabilityQuery.refetch()]);

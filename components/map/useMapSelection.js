@@ -2,14 +2,6 @@ import { useMemo } from 'react';
 import { useMapStore } from '../../stores/mapStore';
 import { filterPins } from '../../utils/map/pinState';
 
-function selectPin(selectedResourceId) {
-  useMapStore.setState({ selectedResourceId, focus: null });
-}
-
-function clearSelection() {
-  selectPin(null);
-}
-
 /**
  * Applies `filters` to `pins` and finds the highlighted resource: the one whose sheet is open, else
  * that of the latest "centre on resource" request.
@@ -17,6 +9,7 @@ function clearSelection() {
 export function useMapSelection(pins, filters) {
   const focus = useMapStore((state) => state.focus);
   const selectedResourceId = useMapStore((state) => state.selectedResourceId);
+  const selectResource = useMapStore((state) => state.selectResource);
   const highlightedId = selectedResourceId ?? focus?.resourceId ?? null;
   const visiblePins = useMemo(
     () => filterPins(pins, filters, highlightedId),
@@ -33,7 +26,7 @@ export function useMapSelection(pins, filters) {
     selectedResourceId,
     focus,
     focusPoint,
-    selectPin,
-    clearSelection,
+    selectResource,
+    clearSelection: () => selectResource(null),
   };
 }

@@ -37,7 +37,7 @@ export function clampToFloor(point, floor) {
 }
 
 /** Translates `camera` so that `floorPoint` appears at `screenPoint`. */
-export function anchorCamera(camera, viewport, floorPoint, screenPoint) {
+function anchorCamera(camera, viewport, floorPoint, screenPoint) {
   'worklet';
   const current = getFloorPoint(camera, viewport, screenPoint);
   return {
@@ -71,7 +71,7 @@ export function fitCamera(orientation, viewport, floor) {
 }
 
 /** Keeps the visible centre on the floor, so that the plan cannot leave the viewport. */
-export function clampCamera(camera, viewport, floor) {
+function clampCamera(camera, viewport, floor) {
   'worklet';
   const centre = getFloorPoint(camera, viewport, getVisibleCentre(viewport));
   return centreCamera(camera, viewport, clampToFloor(centre, floor));
