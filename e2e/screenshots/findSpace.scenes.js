@@ -50,6 +50,7 @@ test('the panic button', async ({ server, openApp, capture, t }) => {
   await expect(getFirstResult(page)).toBeVisible();
   await pressButton(page, t('bookings.panic.title'));
   await expect(page.getByTestId('panic-booking')).toBeVisible();
+  await expect(page.getByTestId('plan-image').locator('img')).toBeAttached();
   await capture(page, 'find-panic-booked');
 
   const { items } = await member.get('/bookings?mine=1&scope=upcoming');
