@@ -32,7 +32,7 @@ from floorspot.bookings.occupancy import (
 from floorspot.errors import NotFoundError
 from floorspot.faults.models import UNRESOLVED_STATUSES_SQL, FaultRow
 from floorspot.floors.models import FloorRow
-from floorspot.organisations.models import MembershipRow
+from floorspot.organisations.models import MEMBER_NAME, MembershipRow
 from floorspot.resources.models import ResourceRow, ResourceType
 
 
@@ -64,7 +64,7 @@ _SELECT_BUSY = select(_BOOKINGS.c.resourceId, _BOOKINGS.c.start, _BOOKINGS.c.end
 _SELECT_COLLEAGUES = (
     _SELECT_BUSY.add_columns(
         col(MembershipRow.id).label("membershipId"),
-        col(MembershipRow.display_name).label("displayName"),
+        MEMBER_NAME.label("displayName"),
     )
     .join(MembershipRow, col(MembershipRow.id) == _BOOKINGS.c.membership_id)
     .where(

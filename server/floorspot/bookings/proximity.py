@@ -3,13 +3,13 @@
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from shapely import Polygon
 from sqlalchemy import ColumnElement, Row, Select, bindparam, func, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.auth.identity import Member
 from floorspot.errors import NotFoundError
+from floorspot.floors.geometry import build_polygon
 from floorspot.floors.models import FloorRow, ZoneRow
 from floorspot.resources.models import ResourceRow
 
@@ -82,5 +82,5 @@ async def load_home_origin(session: AsyncSession, member: Member) -> Origin | No
 
 
 def _build_zone_origin(row: Row[Any]) -> Origin:
-    centre = Polygon([(corner["x"], corner["y"]) for corner in row.polygon]).centroid
+    centre = build_polygon(row.polygon).centroid
     return Origin(row.building_id, row.floor_id, row.level, centre.x, centre.y)

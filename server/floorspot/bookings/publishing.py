@@ -19,7 +19,8 @@ async def publish_busy_interval(session: AsyncSession, booking: BookingRow, hold
     """Publish a new or extended booking. It names `holder` only at a desk, and only if shared."""
     colleague = None
     if holder.share_location and booking.resource_type == ResourceType.DESK:
-        colleague = EventColleague(membership_id=holder.id, display_name=holder.display_name)
+        name = holder.display_name or holder.email
+        colleague = EventColleague(membership_id=holder.id, display_name=name)
     event = _address_interval(booking, is_busy=True, colleague=colleague)
     await publish_events(session, event, _address_holder(booking))
 

@@ -18,12 +18,10 @@ from floorspot.errors import NotFoundError
 from floorspot.faults.models import UNRESOLVED_STATUSES, FaultChangeRow, FaultRow, FaultStatus
 from floorspot.faults.schemas import Fault, FaultChange, FaultCounts, FaultDetail
 from floorspot.files.urls import format_file_url
-from floorspot.organisations.models import MembershipRow
+from floorspot.organisations.models import MEMBER_NAME, MembershipRow
 from floorspot.pagination import CursorInteger, Page, decode_cursor, split_page
 from floorspot.resources.located import load_located_resources
 from floorspot.schemas import Instant
-
-_MEMBER_NAME = func.coalesce(func.nullif(MembershipRow.display_name, ""), MembershipRow.email)
 
 # Lists sort in descending order, so the highest rank comes first.
 _STATUS_RANK = case(
@@ -33,7 +31,7 @@ _STATUS_RANK = case(
 _SELECT_FAULTS: Select[Any] = select(
     *class_mapper(FaultRow).columns,
     col(MembershipRow.user_id).label("reporter_user_id"),
-    _MEMBER_NAME.label("reporter_label"),
+    MEMBER_NAME.label("reporter_label"),
     _STATUS_RANK,
 ).join(MembershipRow, col(MembershipRow.id) == FaultRow.reporter_membership_id)
 
@@ -117,7 +115,7 @@ def _build_conditions(viewer: Member, fault_filter: FaultFilter) -> list[ColumnE
 
 async def _list_changes(session: AsyncSession, fault_id: UUID) -> list[FaultChange]:
     statement = (
-        select(*class_mapper(FaultChangeRow).columns, _MEMBER_NAME.label("actor_name"))
+        select(*class_mapper(FaultChangeRow).columns, MEMBER_NAME.label("actor_name"))
         .outerjoin(MembershipRow, col(MembershipRow.id) == FaultChangeRow.actor_membership_id)
         .where(col(FaultChangeRow.fault_id) == fault_id)
         .order_by(col(FaultChangeRow.id))

@@ -27,7 +27,7 @@ def validate_position(floor: FloorRow, x: float, y: float) -> None:
 def validate_polygon(floor: FloorRow, corners: list[dict[str, float]]) -> None:
     for corner in corners:
         validate_position(floor, corner["x"], corner["y"])
-    polygon = _build_polygon(corners)
+    polygon = build_polygon(corners)
     if not polygon.is_valid or polygon.area < MIN_ZONE_AREA_M2:
         raise InvalidPolygonError
 
@@ -36,7 +36,7 @@ class ZoneIndex:
     """Finds the zone of a position. Where zones overlap, the smallest one wins."""
 
     def __init__(self, zones: Iterable[ZoneRow]) -> None:
-        polygons = [(zone.id, _build_polygon(zone.polygon)) for zone in zones]
+        polygons = [(zone.id, build_polygon(zone.polygon)) for zone in zones]
         polygons.sort(key=lambda item: (item[1].area, item[0]))
         self._zone_ids = [zone_id for zone_id, _ in polygons]
         self._tree = shapely.STRtree([polygon for _, polygon in polygons])
@@ -46,5 +46,5 @@ class ZoneIndex:
         return self._zone_ids[int(indexes.min())] if indexes.size else None
 
 
-def _build_polygon(corners: list[dict[str, float]]) -> shapely.Polygon:
+def build_polygon(corners: list[dict[str, float]]) -> shapely.Polygon:
     return shapely.Polygon([(corner["x"], corner["y"]) for corner in corners])

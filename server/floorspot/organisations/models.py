@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import event
+from sqlalchemy import event, func
 from sqlmodel import Field, Index, SQLModel, UniqueConstraint, text
 
 from floorspot.database import create_enum_column
@@ -67,6 +67,10 @@ class MembershipRow(SQLModel, table=True):
         self.sort_name = fold_text(self.display_name or self.email)
         # The leading space lets the pattern "% word%" match the first word too.
         self.search_text = f" {self.sort_name} {fold_text(self.team)}"
+
+
+MEMBER_NAME = func.coalesce(func.nullif(MembershipRow.display_name, ""), MembershipRow.email)
+"""The name that other members see: the display name, or else the e-mail address."""
 
 
 @event.listens_for(MembershipRow, "before_insert")

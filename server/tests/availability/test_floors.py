@@ -67,6 +67,14 @@ def test_sharing_member_is_named_at_a_desk_only(ann, sharing_member, floor, desk
     ]
 
 
+def test_sharing_member_without_a_name_is_named_by_address(create_client, ann, floor, desk):
+    member = create_client(email="cem@example.com", display_name="", share_location=True)
+    member.create_booking(desk, "09:00", "10:00")
+
+    [colleague] = ann.get_availability(floor)["colleagues"]
+    assert colleague["displayName"] == "cem@example.com"
+
+
 def test_member_who_does_not_share_is_hidden_from_an_admin(create_client, ann, floor, desk):
     ann.create_booking(desk, "09:00", "10:00")
 

@@ -55,6 +55,14 @@ def test_sharing_member_is_named_at_a_desk(sharing_member, desk, event_recorder)
     }
 
 
+def test_sharing_member_without_a_name_is_named_by_address(create_client, desk, event_recorder):
+    member = create_client(email="cem@example.com", display_name="", share_location=True)
+    member.create_booking(desk, "09:00", "10:00")
+
+    [event] = event_recorder.read_events("booking")
+    assert event["colleague"]["displayName"] == "cem@example.com"
+
+
 def test_sharing_member_is_not_named_in_a_room(sharing_member, room, event_recorder):
     sharing_member.create_booking(room, "09:00", "10:00")
 
