@@ -81,7 +81,9 @@ export function FloorMap({ floor }) {
         <FloorTitle floor={floor} freeCount={freeCount} onPress={() => showSheet('floors')} />
       }
       trailing={
-        !isListShown && <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+        !isListShown && (
+          <SegmentedControl isCompact options={VIEW_OPTIONS} value={view} onChange={setView} />
+        )
       }
     >
       <View style={styles.body}>
