@@ -2,6 +2,8 @@ import createClient from 'openapi-fetch';
 import { ApiError } from './ApiError';
 
 export const REQUEST_TIMEOUT = 15_000;
+const HEALTH_PATH = '/health';
+const HEALTH_TIMEOUT = 5000;
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -35,6 +37,13 @@ export function createApi({ network, token, orgId, onResponse, onUnreachable, on
     return new ApiError(body, status);
   }
 
+  /** Tells a slow request from a network that drops packets, where every request times out. */
+  function checkReachability() {
+    sendRequest('GET', HEALTH_PATH, { timeout: HEALTH_TIMEOUT }).catch((error) => {
+      if (error.code === 'timeout') onUnreachable();
+    });
+  }
+
   async function sendWithTimeout(method, path, { timeout = REQUEST_TIMEOUT, ...options }) {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeout);
@@ -42,9 +51,10 @@ export function createApi({ network, token, orgId, onResponse, onUnreachable, on
       return await client.request(method, path, { ...options, signal: controller.signal });
     } catch (error) {
       const request = `${method} ${path}`;
-      throw controller.signal.aborted
-        ? new ApiError({ code: 'timeout', message: `${request} took more than ${timeout} ms` })
-        : createUnreachableError(`${request} failed: ${error.message}`);
+      if (!controller.signal.aborted)
+        throw createUnreachableError(`${request} failed: ${error.message}`);
+      if (path !== HEALTH_PATH) checkReachability();
+      throw new ApiError({ code: 'timeout', message: `${request} took more than ${timeout} ms` });
     } finally {
       clearTimeout(timer);
     }

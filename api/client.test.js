@@ -20,6 +20,12 @@ function refuseHealth(server, ...errorArguments) {
   });
 }
 
+function waitForAbort({ signal }) {
+  return new Promise((resolve, reject) =>
+    signal.addEventListener('abort', () => reject(signal.reason)),
+  );
+}
+
 afterEach(() => jest.useRealTimers());
 
 test('a request carries the token and the organisation', async () => {
@@ -71,11 +77,26 @@ test('a network failure reports the server as unreachable', async () => {
 
 test('a request times out after 15 seconds', async () => {
   jest.useFakeTimers();
-  const fetch = ({ signal }) =>
-    new Promise((resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
-  const request = createClient({ fetch }).api.get('/health');
+  const request = createClient({ fetch: waitForAbort }).api.get('/health');
 
   jest.advanceTimersByTime(REQUEST_TIMEOUT);
 
   await expect(request).rejects.toMatchObject({ code: 'timeout', isTransient: true });
 });
+
+test.each([
+  { network: 'drops every request', stalledUrl: /./, unreachableCount: 1 },
+  { network: 'is slow for one route', stalledUrl: /buildings/, unreachableCount: 0 },
+])(
+  'a timeout on a network that $network reports it as unreachable $unreachableCount times',
+  async ({ stalledUrl, unreachableCount }) => {
+    jest.useFakeTimers();
+    const fetch = (request) =>
+      stalledUrl.test(request.url) ? waitForAbort(request) : new Response('{}');
+    const { api, onUnreachable } = createClient({ fetch });
+
+    await Promise.allSettled([api.get('/buildings'), jest.runAllTimersAsync()]);
+
+    expect(onUnreachable).toHaveBeenCalledTimes(unreachableCount);
+  },
+);
