@@ -16,15 +16,18 @@ from floorspot.floors.schemas import (
     ZoneCreate,
     ZoneUpdate,
 )
+from floorspot.idempotency.service import IdempotencyDep
 
 router = APIRouter(prefix="/admin", tags=["admin"])
 
 
 @router.post("/buildings", status_code=201)
 async def create_building(
-    body: BuildingInput, admin: CurrentAdmin, session: SessionDep
+    body: BuildingInput, admin: CurrentAdmin, session: SessionDep, idempotency: IdempotencyDep
 ) -> Building:
-    return await service.create_building(session, admin.org_id, body)
+    return await idempotency.run_once(
+        Building, lambda: service.create_building(session, admin.org_id, body)
+    )
 
 
 @router.patch("/buildings/{building_id}")
@@ -49,8 +52,12 @@ async def delete_building(
 
 
 @router.post("/floors", status_code=201)
-async def create_floor(body: FloorCreate, admin: CurrentAdmin, session: SessionDep) -> FloorDetail:
-    return await service.create_floor(session, admin.org_id, body)
+async def create_floor(
+    body: FloorCreate, admin: CurrentAdmin, session: SessionDep, idempotency: IdempotencyDep
+) -> FloorDetail:
+    return await idempotency.run_once(
+        FloorDetail, lambda: service.create_floor(session, admin.org_id, body)
+    )
 
 
 @router.patch("/floors/{floor_id}")

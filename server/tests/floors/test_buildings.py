@@ -9,6 +9,15 @@ def test_created_building_is_listed(client, admin_headers):
     assert client.get("/buildings", headers=admin_headers).json() == [created.json()]
 
 
+def test_resent_request_creates_one_building(client, admin_headers):
+    headers = admin_headers | {"Idempotency-Key": "key-1"}
+
+    for _ in range(2):
+        client.post("/admin/buildings", json={"name": "Annex"}, headers=headers)
+
+    assert len(client.get("/buildings", headers=admin_headers).json()) == 1
+
+
 def test_blank_name_is_refused(client, admin_headers):
     response = client.post("/admin/buildings", json={"name": "  "}, headers=admin_headers)
 

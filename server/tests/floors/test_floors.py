@@ -18,8 +18,8 @@ def create_floor(client, building, plan, admin_headers):
         "planImageUrl": plan["url"],
         "widthM": 26,
     }
-    return lambda **changes: client.post(
-        "/admin/floors", json=body | changes, headers=admin_headers
+    return lambda headers=admin_headers, **changes: client.post(
+        "/admin/floors", json=body | changes, headers=headers
     )
 
 
@@ -37,6 +37,12 @@ def get_position(factory, resource):
 
 def test_height_follows_from_the_image(create_floor):
     assert create_floor().json()["heightM"] == 38
+
+
+def test_resent_request_returns_the_first_floor(create_floor, admin_headers):
+    headers = admin_headers | {"Idempotency-Key": "key-1"}
+
+    assert create_floor(headers).json()["id"] == create_floor(headers).json()["id"]
 
 
 def test_map_uses_the_dark_rendition_by_default(create_floor, plan):
