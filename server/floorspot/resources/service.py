@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.bookings.cancellation import count_active_bookings, notify_out_of_service
@@ -67,5 +68,24 @@ async def _save_resources(
         resource.zone_id = zone_index.find_zone_id(resource.x, resource.y)
         if resource.type != ResourceType.EQUIPMENT:
             resource.equipment_type = None
+    await _unify_equipment_types(session, floor.org_id, resources)
     await layout.save_rows(session, resources)
     await layout.publish_floor_change(session, floor)
+
+
+async def _unify_equipment_types(
+    session: AsyncSession, org_id: UUID, resources: Sequence[ResourceRow]
+) -> None:
+    """Spell a type as other equipment does, so that "Beamer" and "beamer" are one filter."""
+    if not any(resource.equipment_type for resource in resources):
+        return
+    stored_types = await session.exec(
+        select(ResourceRow.equipment_type)
+        .filter_by(org_id=org_id, type=ResourceType.EQUIPMENT, deleted_at=None)
+        .where(col(ResourceRow.id).not_in([resource.id for resource in resources]))
+        .distinct()
+    )
+    spellings = {name.casefold(): name for name in stored_types if name}
+    for resource in resources:
+        if name := resource.equipment_type:
+            resource.equipment_type = spellings.setdefault(name.casefold(), name)

@@ -74,6 +74,14 @@ def test_only_equipment_has_an_equipment_type(create_resource, resource_type, ex
     )
 
 
+def test_custom_equipment_type_takes_the_stored_spelling(create_resource):
+    create_resource(type="equipment", equipmentType="Beamer")
+
+    response = create_resource(type="equipment", equipmentType="beamer")
+
+    assert response.json()["equipmentType"] == "Beamer"
+
+
 def test_batch_returns_resources_in_request_order(create_batch, body):
     names = [f"Desk {number}" for number in (3, 1, 2)]
 
