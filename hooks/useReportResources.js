@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { containsQuery } from '../utils/textSearch';
 import { useApi } from './useApi';
 import { useIsOnline } from './useIsOnline';
 import { useResourcesByName } from './useResourcesByName';
@@ -35,10 +36,7 @@ export function useResourceMatches(text) {
   const query = useResourcesByName(text);
   if (isOnline) return query;
 
-  const searchText = text.trim().toLowerCase();
-  const matches = listCachedResources(queryClient).filter(({ name }) =>
-    name.toLowerCase().includes(searchText),
-  );
+  const matches = listCachedResources(queryClient).filter(({ name }) => containsQuery(name, text));
   return {
     data: { items: matches.slice(0, MAX_MATCH_COUNT) },
     hasNextPage: matches.length > MAX_MATCH_COUNT,

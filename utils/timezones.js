@@ -1,3 +1,5 @@
+import { containsQuery } from './textSearch';
+
 /** "America/Argentina/Buenos_Aires" gives "Buenos Aires". */
 export function getTimezoneCity(timezone) {
   return timezone.split('/').at(-1).replaceAll('_', ' ');
@@ -11,26 +13,15 @@ export function formatUtcOffset(offsetMinutes) {
   return `UTC${offsetMinutes > 0 ? '+' : '−'}${hours}${minutes > 0 ? `:${minutes}` : ''}`;
 }
 
-function foldText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[/_]/g, ' ')
-    .replace('−', '-')
-    .toLowerCase();
-}
-
 /**
  * Returns the `options` whose name, country or offset contains every word of `searchText`:
  * `selectedName` first, then by city.
  */
 export function searchTimezones(options, searchText, selectedName) {
-  const words = foldText(searchText).split(/\s+/);
   const getSortKey = ({ name }) => (name === selectedName ? '' : getTimezoneCity(name));
   return options
-    .filter(({ name, country, utcOffsetMinutes }) => {
-      const text = foldText(`${name} ${country} ${formatUtcOffset(utcOffsetMinutes)}`);
-      return words.every((word) => text.includes(word));
-    })
+    .filter(({ name, country, utcOffsetMinutes }) =>
+      containsQuery(`${name} ${country} ${formatUtcOffset(utcOffsetMinutes)}`, searchText),
+    )
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
 }
