@@ -8,18 +8,19 @@ import { applyAlpha, colors, shadows } from '../styles/colors';
 import { radii, spacing } from '../styles/spacing';
 import { surfaces } from '../styles/surfaces';
 import { getInitials } from '../utils/initials';
+import { getPersonName } from '../utils/personName';
 
 const MAX_BADGE_COUNT = 9;
 // iOS has no trait for `tablist`; VoiceOver reads the children of a `tabbar` as tabs.
 const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 function MemberInitials({ color }) {
-  const { displayName, email } = useMembership();
+  const membership = useMembership();
   const unreadCount = useUnreadCount();
   return (
     <>
       <AppText variant="label" color={color} allowFontScaling={false}>
-        {getInitials(displayName || email)}
+        {getInitials(getPersonName(membership))}
       </AppText>
       {unreadCount > 0 && (
         <View testID="unread-badge" style={styles.badge}>

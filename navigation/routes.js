@@ -1,4 +1,3 @@
-import { NotificationsScreen } from '../screens/NotificationsScreen';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapIcon from 'lucide-react-native/icons/map';
 import Search from 'lucide-react-native/icons/search';
@@ -22,6 +21,7 @@ import { MapScreen } from '../screens/MapScreen';
 import { MoreScreen } from '../screens/MoreScreen';
 import { MyBookingsScreen } from '../screens/MyBookingsScreen';
 import { MyReportsScreen } from '../screens/MyReportsScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PeopleScreen } from '../screens/PeopleScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { ReportFaultScreen } from '../screens/ReportFaultScreen';

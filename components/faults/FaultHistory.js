@@ -3,6 +3,7 @@ import { useOfficeTime } from '../../hooks/useClock';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
+import { joinDetails } from '../../utils/resourceLabels';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
@@ -22,7 +23,7 @@ function HistoryEntry({ status, createdAt, actorName, note, isLast }) {
           {t(status === 'open' ? 'faults.detail.reported' : `faults.status.${status}`)}
         </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {[formatDayTime(createdAt), actorName].filter(Boolean).join(' · ')}
+          {joinDetails(formatDayTime(createdAt), actorName)}
         </AppText>
         {Boolean(note) && (
           <AppText selectable style={styles.note}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCentreOnResource } from '../../hooks/useCentreOnResource';
 import { useTranslation } from '../../hooks/useTranslation';
 import { radii, spacing } from '../../styles/spacing';
+import { joinDetails } from '../../utils/resourceLabels';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
@@ -32,7 +33,7 @@ export function FaultResourceCard({ resource, isStaff }) {
           <IconTile icon={getResourceIcon(resource)} tone={isOutOfService ? 'neutral' : 'accent'} />
         }
         title={location}
-        subtitle={facts.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(...facts)}
       />
       <View style={styles.actions}>
         <Button

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNow, useOfficeTime } from '../../hooks/useClock';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../styles/spacing';
+import { joinDetails } from '../../utils/resourceLabels';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
@@ -22,7 +23,7 @@ export function ReportSummary({ report, tone, hasChevron }) {
       <ListRow
         leading={<IconTile icon={getResourceIcon(resource)} tone={tone} />}
         title={resource.name}
-        subtitle={facts.join(' · ')}
+        subtitle={joinDetails(...facts)}
         hasChevron={hasChevron}
       />
       {description !== '' && (

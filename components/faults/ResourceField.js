@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useResourceMatches } from '../../hooks/useReportResources';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../styles/colors';
+import { joinDetails } from '../../utils/resourceLabels';
 import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { IconTile } from '../IconTile';
@@ -32,7 +33,7 @@ function ResourceMatches({ resources, hasMore, selectedId, onSelect }) {
           key={resource.id}
           icon={getResourceIcon(resource)}
           title={resource.name}
-          subtitle={[resource.floorName, resource.buildingName].filter(Boolean).join(' · ')}
+          subtitle={joinDetails(resource.floorName, resource.buildingName)}
           isSelected={resource.id === selectedId}
           onPress={() => onSelect(resource)}
         />

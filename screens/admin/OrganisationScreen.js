@@ -18,10 +18,9 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../stores/overlayStore';
+import { MAX_NAME_LENGTH } from '../../utils/admin/validation';
 import { addDays, getLocalTime } from '../../utils/time';
 import { getTimezoneCity } from '../../utils/timezones';
-
-const MAX_NAME_LENGTH = 100;
 
 export function OrganisationScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useTimezones } from '../../hooks/useAdminOrganisation';
 import { useTranslation } from '../../hooks/useTranslation';
+import { joinDetails } from '../../utils/resourceLabels';
 import { formatUtcOffset, getTimezoneCity, searchTimezones } from '../../utils/timezones';
 
 export function TimezoneScreen({ navigation, route }) {
@@ -19,7 +20,7 @@ export function TimezoneScreen({ navigation, route }) {
     return (
       <OptionRow
         title={getTimezoneCity(name)}
-        subtitle={[country, formatUtcOffset(utcOffsetMinutes)].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(country, formatUtcOffset(utcOffsetMinutes))}
         isSelected={name === selectedName}
         onPress={() => navigation.popTo('AdminOrganisation', { timezone: name })}
       />
