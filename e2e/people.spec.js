@@ -85,6 +85,19 @@ test('the sheet of a shared desk calls the colleague', async ({ office, openApp 
   expect(openedUrls).toEqual(['tel:+49301234567']);
 });
 
+test("Book a desk nearby offers a free desk beside the colleague's", async ({
+  office,
+  openApp,
+}) => {
+  await addColleagueAtDesk(office);
+  const page = await openApp(office.admin);
+
+  await tapPin(page, 'Desk 4.12');
+  await pressButton(page, 'Book a desk nearby');
+
+  await expect(page.getByRole('button', { name: 'Book Desk 4.11' })).toBeVisible();
+});
+
 test('switching organisation shows its people only', async ({ server, office, openApp }) => {
   const member = await office.addMember();
   const otherOffice = await createOffice(server, 'Zephyr Labs');

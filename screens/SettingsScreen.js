@@ -13,6 +13,7 @@ import { useMembership } from '../hooks/useAccount';
 import { useTranslation } from '../hooks/useTranslation';
 import { colors } from '../styles/colors';
 import { getPersonName } from '../utils/personName';
+import { joinDetails } from '../utils/resourceLabels';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export function SettingsScreen({ navigation }) {
   return (
     <Screen
       title={t('settings.title')}
-      subtitle={[getPersonName(membership), team].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(getPersonName(membership), team)}
       offlineMessage={t('settings.offline')}
     >
       <ScrollBody>

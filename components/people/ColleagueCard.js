@@ -4,6 +4,7 @@ import { usePerson } from '../../hooks/usePeople';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../styles/spacing';
 import { getPersonName } from '../../utils/personName';
+import { joinDetails } from '../../utils/resourceLabels';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -28,7 +29,7 @@ export function ColleagueCard({ membershipId, interval, onBookNearby }) {
   }
 
   const name = getPersonName(person);
-  const subtitle = [person.team, formatRange(interval)].filter(Boolean).join(' · ');
+  const subtitle = joinDetails(person.team, formatRange(interval));
   return (
     <Card testID="colleague-card">
       <ListRow leading={<Avatar name={name} />} title={name} subtitle={subtitle} />

@@ -8,7 +8,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/spacing';
 import { getPersonName } from '../../utils/personName';
-import { parseInstant } from '../../utils/time';
+import { parseInstant, parseRange } from '../../utils/time';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
@@ -40,8 +40,8 @@ function ShowOnMapButton({ person }) {
   const hasRoom = width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL;
 
   function showOnMap() {
-    const { resourceId, floorId, start, end } = person.desk;
-    const range = { start: parseInstant(start), end: parseInstant(end) };
+    const { resourceId, floorId } = person.desk;
+    const range = parseRange(person.desk);
     centreOnResource({ id: resourceId, floorId }, { range: range.start > now ? range : null });
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { surfaces } from '../../styles/surfaces';
 import { spacing } from '../../styles/spacing';
 import { getPersonName } from '../../utils/personName';
+import { joinDetails } from '../../utils/resourceLabels';
 import { Avatar } from '../Avatar';
 import { RowCard } from '../RowCard';
 
@@ -12,13 +13,12 @@ export function ProfileCard({ onPress }) {
   const { t } = useTranslation();
   const membership = useMembership();
   const name = getPersonName(membership);
-  const details = [membership.team, t(`people.roles.${membership.role}`)].filter(Boolean);
   return (
     <RowCard
       aria-label={t('people.more.editProfile', { name })}
       leading={<Avatar name={name} size={60} />}
       title={name}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(membership.team, t(`people.roles.${membership.role}`))}
       onPress={onPress}
       style={[surfaces.selected, styles.card]}
     />

@@ -1,4 +1,4 @@
-const MAX_FIELD_LENGTH = 100;
+import { MAX_NAME_LENGTH } from '../../utils/admin/validation';
 
 const INPUT_PROPS = {
   displayName: { autoCapitalize: 'words', autoComplete: 'name', autoCorrect: false },
@@ -11,7 +11,7 @@ export function getProfileFieldProps(name, error, t) {
   const isInvalid = Boolean(error?.details.fields?.[name]);
   return {
     ...INPUT_PROPS[name],
-    maxLength: MAX_FIELD_LENGTH,
+    maxLength: MAX_NAME_LENGTH,
     label: t(`people.profile.labels.${name}`),
     error: isInvalid ? t(`people.profile.errors.${name}`) : undefined,
   };
