@@ -21,15 +21,18 @@ import { Touchable } from './Touchable';
 const HANDLE_HEIGHT = 24;
 const ANIMATION = { duration: 250 };
 
+/** It is hidden from screen readers, because TalkBack would read the library's English label. */
 function Backdrop(props) {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={0.65}
-    />
+    <View aria-hidden style={styles.backdrop}>
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+      />
+    </View>
   );
 }
 
@@ -170,6 +173,7 @@ export function Sheet({ isOpen, hasBackdrop = true, heightRatio = 0.9, ...props 
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.background,
     borderTopLeftRadius: radii.sheet,
