@@ -28,6 +28,12 @@ function wasShown(id) {
   return pushStore.getState().showTimes[id] <= Date.now();
 }
 
+/** On Android every request pauses the app, which closes its socket, even if nothing is asked. */
+async function requestMissingPermission() {
+  const permission = await Notifications.getPermissionsAsync();
+  return permission.granted ? permission : Notifications.requestPermissionsAsync();
+}
+
 function postNotification({ id, body, payload }, trigger) {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
@@ -55,7 +61,7 @@ export function createPushGateway() {
         name: channelName,
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const { granted } = await Notifications.requestPermissionsAsync();
+      const { granted } = await requestMissingPermission();
       const installationId = pushStore.getState().installationId ?? randomUUID();
       pushStore.setState({ installationId, hasAsked: true });
       return granted ? installationId : null;

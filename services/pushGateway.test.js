@@ -34,13 +34,13 @@ beforeEach(async () => {
   gateway = createPushGateway();
   await gateway.clear();
   jest.clearAllMocks();
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 });
 
 afterEach(() => jest.useRealTimers());
 
 describe('permission', () => {
   test('is undetermined before the question and denied after a refusal', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
     expect(await gateway.getPermission()).toBe('undetermined');
 
@@ -59,6 +59,12 @@ describe('permission', () => {
     const token = await gateway.register('Bookings');
     expect(token).toEqual(expect.any(String));
     expect(await gateway.register('Bookings')).toBe(token);
+  });
+
+  test('a granted permission is not requested again', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+    await gateway.register('Bookings');
+    expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test('registering creates the Android channel', async () => {
