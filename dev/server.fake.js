@@ -81,6 +81,9 @@ export function createFakeServer({ now, memberships }) {
     /** Returns the received requests for `route`, such as `POST /bookings`. */
     findRequests: (route) => server.requests.filter((request) => request.route === route),
 
+    findIdempotencyKeys: (route) =>
+      server.findRequests(route).map(({ headers }) => headers.get('Idempotency-Key')),
+
     sendEvent(event) {
       sockets.forEach((socket) => socket.onmessage({ data: JSON.stringify(event) }));
     },

@@ -6,6 +6,7 @@ import { serializeRequestRange } from '../utils/bookings/requestRange';
 import { clampRange } from '../utils/map/viewedRange';
 import { parseRange } from '../utils/time';
 import { useCreateBooking, useSwitchDesk } from './useBookingMutations';
+import { useEndedCountRef } from './useBookings';
 import { useOfficeTime } from './useClock';
 import { useErrorToast } from './useErrorToast';
 import { useTranslation } from './useTranslation';
@@ -33,6 +34,7 @@ export function useBookingFlow({ onBooked }) {
   const createMutation = useCreateBooking();
   const switchMutation = useSwitchDesk();
   const isMountedRef = useIsMountedRef();
+  const endedCountRef = useEndedCountRef();
   const [pendingResourceId, setPendingResourceId] = useState(null);
   const [conflict, setConflict] = useState(null);
 
@@ -82,7 +84,8 @@ export function useBookingFlow({ onBooked }) {
 
   function bookResource(resource, range) {
     const body = { resourceId: resource.id, ...serializeRequestRange(range, getServerTime()) };
-    return submitRequest({ mutation: createMutation, variables: { body }, resource, range });
+    const variables = { body, endedCount: endedCountRef.current };
+    return submitRequest({ mutation: createMutation, variables, resource, range });
   }
 
   return { bookResource, pendingResourceId, conflict, dismissConflict: () => setConflict(null) };

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { OFFLINE_QUERY } from '../api/offlineCache';
 import { isActive } from '../utils/bookings/bookingState';
 import { useApi } from './useApi';
@@ -16,6 +16,23 @@ export function useActiveBookings() {
     [fetchedBookings, now],
   );
   return { query, bookings };
+}
+
+/**
+ * A ref to the number of bookings that have left the upcoming list since the caller mounted. Among
+ * a request's variables, it keeps the key of an unanswered request from being reused after that
+ * booking was released, when the server would answer with the released booking.
+ */
+export function useEndedCountRef() {
+  const bookings = useUpcomingBookings().data;
+  const seenIdsRef = useRef(new Set());
+  const endedCountRef = useRef(0);
+  useEffect(() => {
+    if (!bookings) return;
+    bookings.forEach(({ id }) => seenIdsRef.current.add(id));
+    endedCountRef.current = seenIdsRef.current.size - bookings.length;
+  }, [bookings]);
+  return endedCountRef;
 }
 
 /** The member's ended bookings, newest first. */

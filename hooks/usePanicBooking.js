@@ -4,6 +4,7 @@ import { getServerTime } from '../stores/clockStore';
 import { useMapStore } from '../stores/mapStore';
 import { MINUTE, floorToStep, parseInstant } from '../utils/time';
 import { useCreatePanicBooking } from './useBookingMutations';
+import { useEndedCountRef } from './useBookings';
 import { useCentreOnResource } from './useCentreOnResource';
 import { useErrorToast } from './useErrorToast';
 
@@ -20,6 +21,7 @@ function isRecentPanicBooking({ source, createdAt }) {
 export function usePanicBooking() {
   const queryClient = useQueryClient();
   const mutation = useCreatePanicBooking();
+  const endedCountRef = useEndedCountRef();
   const centreOnResource = useCentreOnResource();
   const showError = useErrorToast();
   const [refusal, setRefusal] = useState(null);
@@ -44,7 +46,8 @@ export function usePanicBooking() {
 
     const body = { floorId: useMapStore.getState().floorId };
     // With `step`, a tap long after an unanswered request gets a new idempotency key.
-    return submitRequest({ body, step: floorToStep(getServerTime()) });
+    const step = floorToStep(getServerTime());
+    return submitRequest({ body, step, endedCount: endedCountRef.current });
   }
 
   return {

@@ -78,10 +78,26 @@ test('Retry after an unanswered request reuses the idempotency key', async () =>
   await pressButton('Retry');
   await findButton('Retry');
 
-  const keys = server
-    .findRequests('POST /bookings')
-    .map(({ headers }) => headers.get('Idempotency-Key'));
+  const keys = server.findIdempotencyKeys('POST /bookings');
   expect(keys).toEqual([expect.any(String), keys[0]]);
+});
+
+test('booking again after releasing an unanswered booking sends a new idempotency key', async () => {
+  const { server, addOwnBooking } = createOffice();
+  server.setRoute('POST /bookings', () => {
+    addOwnBooking(desk, '08:00', '17:00');
+    throw new FakeError(503, 'service_unavailable');
+  });
+  await openSheet(server, desk);
+  await pressButton(/^Book till/);
+  await pressButton('Release');
+  await screen.findByText('Release Desk 4.12?');
+  await pressButton('Release');
+  await findButton(/^Book till/);
+
+  await pressButton(/^Book till/);
+
+  expect(new Set(server.findIdempotencyKeys('POST /bookings')).size).toBe(2);
 });
 
 test('a refusal that arrives after the sheet has closed is still shown', async () => {
