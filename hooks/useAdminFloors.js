@@ -7,13 +7,16 @@ const LAYOUT_KEYS = ['buildings', 'floor', 'floorResources', 'zones'];
 export function useSaveBuilding() {
   const api = useApi();
   return useApiMutation({
-    sendRequest: ({ id, name }) =>
+    sendRequest: ({ id, name }, idempotencyKey) =>
       id
         ? api.patch('/admin/buildings/{building_id}', {
             params: { path: { building_id: id } },
             body: { name },
           })
-        : api.post('/admin/buildings', { body: { name } }),
+        : api.post('/admin/buildings', {
+            headers: { 'Idempotency-Key': idempotencyKey },
+            body: { name },
+          }),
     invalidatedKeys: LAYOUT_KEYS,
   });
 }
@@ -21,7 +24,8 @@ export function useSaveBuilding() {
 export function useCreateFloor() {
   const api = useApi();
   return useApiMutation({
-    sendRequest: (body) => api.post('/admin/floors', { body }),
+    sendRequest: (body, idempotencyKey) =>
+      api.post('/admin/floors', { headers: { 'Idempotency-Key': idempotencyKey }, body }),
     invalidatedKeys: LAYOUT_KEYS,
   });
 }

@@ -37,6 +37,23 @@ async function openPlanStep() {
   return context;
 }
 
+/** Adds a building and a floor through the wizard while `route` answers with 503. */
+async function failFirstSave(route) {
+  const { server } = await openAdmin('admin/add-floor', []);
+  server.setRoute(route, () => {
+    throw new FakeError(503, 'service_unavailable');
+  });
+  await typeText('Building name', 'Dockside');
+  await pressButton('Next');
+  await pressButton('Photos');
+  await screen.findByText('Match app colours');
+  await pressButton('Next');
+  await typeText('Width in metres', '26,5');
+  await pressButton('Save and place desks');
+  await screen.findByText(/briefly unavailable/);
+  return server;
+}
+
 describe('buildings', () => {
   test('a failed rename keeps the typed name', async () => {
     const { server } = await openAdmin('admin');
@@ -105,19 +122,21 @@ describe('plan upload', () => {
 });
 
 describe('floors', () => {
+  test.each(['POST /admin/buildings', 'POST /admin/floors'])(
+    'saving again after %s failed repeats its idempotency key',
+    async (route) => {
+      const server = await failFirstSave(route);
+
+      await pressButton('Save and place desks');
+
+      await waitFor(() => expect(server.findRequests(route)).toHaveLength(2));
+      const keys = server.findIdempotencyKeys(route);
+      expect(keys).toEqual([expect.any(String), keys[0]]);
+    },
+  );
+
   test('saving again after a failure creates the building only once', async () => {
-    const { server } = await openAdmin('admin/add-floor', []);
-    server.setRoute('POST /admin/floors', () => {
-      throw new FakeError(503, 'service_unavailable');
-    });
-    await typeText('Building name', 'Dockside');
-    await pressButton('Next');
-    await pressButton('Photos');
-    await screen.findByText('Match app colours');
-    await pressButton('Next');
-    await typeText('Width in metres', '26,5');
-    await pressButton('Save and place desks');
-    await screen.findByText(/briefly unavailable/);
+    const server = await failFirstSave('POST /admin/floors');
     server.setRoute('POST /admin/floors', FLOOR);
 
     await pressButton('Save and place desks');
