@@ -11,7 +11,8 @@ export function useResourceTool(floor, layout, deletion) {
   const { t } = useTranslation();
   const { device, haptics } = useServices();
   const [selectedId, setSelectedId] = useState(null);
-  const [isFormOpen, setIsFormOpen] = useState(false);
+  // The resource as it was when its form opened; null while the form is closed.
+  const [formResource, setFormResource] = useState(null);
   const [lastIdsByType, setLastIdsByType] = useState({});
   const { resources } = layout;
   const selectedResource = resources.find((resource) => resource.id === selectedId) ?? null;
@@ -41,11 +42,11 @@ export function useResourceTool(floor, layout, deletion) {
     const [resource] = createResources([{ ...suggestFields(type), ...point }]);
     setSelectedId(resource.id);
     // A desk is complete with its number, but a room or a device needs its own name and details.
-    setIsFormOpen(type !== 'desk');
+    setFormResource(type === 'desk' ? null : resource);
   }
 
   function selectResource(id) {
-    setIsFormOpen(id !== null && id === selectedId);
+    setFormResource(id === selectedId ? selectedResource : null);
     setSelectedId(id);
   }
 
@@ -55,13 +56,13 @@ export function useResourceTool(floor, layout, deletion) {
   }
 
   async function saveFields(fields) {
-    const changes = getChangedFields(selectedResource, fields);
+    const changes = getChangedFields(formResource, fields);
     if (Object.keys(changes).length > 0) {
       await layout.submitEdit({ action: 'update', collection, id: selectedId, changes });
       haptics.signalSuccess();
     }
     if (changes.name) recordLastResource({ id: selectedId, type: fields.type });
-    setIsFormOpen(false);
+    setFormResource(null);
   }
 
   async function deleteResource() {
@@ -72,7 +73,7 @@ export function useResourceTool(floor, layout, deletion) {
 
   return {
     selectedResource,
-    isFormOpen: isFormOpen && Boolean(selectedResource),
+    isFormOpen: Boolean(formResource && selectedResource),
     isDeleting: deletion.isCounting,
     suggestFields,
     createResources,
@@ -81,7 +82,7 @@ export function useResourceTool(floor, layout, deletion) {
     moveResource,
     saveFields,
     deleteResource,
-    openForm: () => setIsFormOpen(true),
-    closeForm: () => setIsFormOpen(false),
+    openForm: () => setFormResource(selectedResource),
+    closeForm: () => setFormResource(null),
   };
 }
