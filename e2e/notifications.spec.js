@@ -50,6 +50,15 @@ test('acceptance check 7: a reminder has no actions and opens the booked resourc
   await expectSheetWithCheckIn(page);
 });
 
+test("a phone in Tokyo words the reminder in the office's time", async ({ office, openApp }) => {
+  const { member } = await bookDesk(office);
+  const page = await openApp(member, { timezoneId: 'Asia/Tokyo' });
+
+  await expect
+    .poll(() => listScheduledNotifications(page))
+    .toContainEqual(expect.objectContaining({ body: REMINDER_TEXT }));
+});
+
 test('a tap that starts the app opens the sheet in the right organisation', async ({
   server,
   office,
