@@ -1,21 +1,13 @@
 import { useState } from 'react';
 import { ReportForm } from '../components/faults/ReportForm';
-import { QueryState } from '../components/QueryState';
-import { Screen } from '../components/Screen';
-import { ScrollBody } from '../components/ScrollBody';
+import { PendingScreen } from '../components/PendingScreen';
 import { useQueuedPhotoUri, useQueuedReports } from '../hooks/useReportQueue';
 import { useReportResource } from '../hooks/useReportResources';
 import { useTranslation } from '../hooks/useTranslation';
 
 function PendingForm({ query }) {
   const { t } = useTranslation();
-  return (
-    <Screen title={t('faults.report.title')}>
-      <ScrollBody>
-        <QueryState query={query} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingScreen title={t('faults.report.title')} query={query} />;
 }
 
 function NewReport({ resourceId }) {

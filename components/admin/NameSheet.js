@@ -3,9 +3,9 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useTranslation } from '../../hooks/useTranslation';
 import { validateName } from '../../utils/admin/validation';
 import { Button } from '../Button';
+import { FormSheet } from '../FormSheet';
 import { Notice } from '../Notice';
 import { TextField } from '../TextField';
-import { FormSheet } from './FormSheet';
 
 function NameForm({ values, onChange, placeholder, inputRef, onSubmit, children }) {
   const { t, formatError } = useTranslation();

@@ -24,17 +24,15 @@ function ConflictNotice({ fault }) {
 }
 
 /** Moves `fault` to `status` with a note. If a colleague was faster, it shows their change. */
-export function StatusChangeForm({ fault, status, initialNote, onNoteChange, onDone }) {
+export function StatusChangeForm({ fault, status, note, onNoteChange, onDone }) {
   const { t, formatError } = useTranslation();
   const mutation = useChangeFaultStatus();
-  const [note, setNote] = useState(initialNote);
   const [isNoteMissing, setIsNoteMissing] = useState(false);
   const [changedFault, setChangedFault] = useState(null);
   const expectedStatus = (changedFault ?? fault).status;
   const isNoteRequired = status === 'rejected';
 
   function changeNote(text) {
-    setNote(text);
     setIsNoteMissing(false);
     onNoteChange(text);
   }

@@ -1,7 +1,5 @@
 import { FloorWizard } from '../../components/admin/floors/FloorWizard';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { PendingScreen } from '../../components/PendingScreen';
 import { useBuildings } from '../../hooks/useFloors';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -12,11 +10,5 @@ export function AddFloorScreen({ route }) {
   if (query.data) {
     return <FloorWizard buildings={query.data} initialBuildingId={route.params?.buildingId} />;
   }
-  return (
-    <Screen title={t('admin.floor.add')}>
-      <ScrollBody>
-        <QueryState query={query} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingScreen title={t('admin.floor.add')} query={query} />;
 }

@@ -1,7 +1,5 @@
 import { FloorSettingsForm } from '../../components/admin/floors/FloorSettingsForm';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { PendingScreen } from '../../components/PendingScreen';
 import { useFloor } from '../../hooks/useFloors';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -9,11 +7,5 @@ export function FloorSettingsScreen({ route }) {
   const { t } = useTranslation();
   const query = useFloor(route.params.floorId);
   if (query.data) return <FloorSettingsForm key={query.data.id} floor={query.data} />;
-  return (
-    <Screen title={t('admin.floor.settings')}>
-      <ScrollBody>
-        <QueryState query={query} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingScreen title={t('admin.floor.settings')} query={query} />;
 }

@@ -1,7 +1,5 @@
 import { MemberForm } from '../../components/admin/members/MemberForm';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
+import { PendingScreen } from '../../components/PendingScreen';
 import { useMember } from '../../hooks/useAdminMembers';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -11,11 +9,5 @@ export function MemberScreen({ route }) {
   if (memberQuery.data) {
     return <MemberForm member={memberQuery.data} onRefresh={memberQuery.refetch} />;
   }
-  return (
-    <Screen title={t('members.detail.title')}>
-      <ScrollBody>
-        <QueryState query={memberQuery} />
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingScreen title={t('members.detail.title')} query={memberQuery} />;
 }

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { createFormValues } from '../../../utils/admin/resourceForm';
 import { Button } from '../../Button';
-import { FormSheet } from '../FormSheet';
+import { FormSheet } from '../../FormSheet';
 import { NameSheet } from '../NameSheet';
 import { ResourceForm } from './ResourceForm';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { confirmDiscard } from '../../hooks/useDiscardGuard';
-import { useTranslation } from '../../hooks/useTranslation';
-import { Sheet } from '../Sheet';
+import { confirmDiscard } from '../hooks/useDiscardGuard';
+import { useTranslation } from '../hooks/useTranslation';
+import { Sheet } from './Sheet';
 
 /** Holds the values inside the sheet's portal, so that a text input gets them in the same frame. */
 function FormState({ initialValues, onChange, children }) {
@@ -18,7 +18,7 @@ function FormState({ initialValues, onChange, children }) {
 
 /**
  * A sheet, open while mounted, whose `children` are a function of `{values, onChange(changes)}`.
- * Dismissing it with changed values asks first, and reopens it with them if the admin declines.
+ * Dismissing it with changed values asks first, and reopens it with them if the member declines.
  */
 export function FormSheet({ title, initialValues, onOpened, onClose, children }) {
   const { t } = useTranslation();
