@@ -133,6 +133,12 @@ describe('Settings', () => {
     expect(services.device.openSettings).toHaveBeenCalled();
   });
 
+  test('Android explains the permission for punctual reminders', async () => {
+    await renderScreen('settings', { services: { device: { platform: 'android' } } });
+
+    expect(await screen.findByText(/Alarms & reminders/)).toBeOnTheScreen();
+  });
+
   test('a chosen home zone is saved', async () => {
     const { server } = await renderScreen('settings');
     const floor = { floorId: 'floor-4', floorName: 'Floor 4', buildingName: 'Harbour House' };

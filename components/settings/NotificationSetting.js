@@ -1,3 +1,4 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useServices } from '../../context/ServicesContext';
@@ -11,6 +12,9 @@ export function NotificationSetting() {
   const { t } = useTranslation();
   const { device } = useServices();
   const { isEnabled, isDenied, setEnabled } = useNotificationSettings();
+  const action = { label: t('settings.notifications.openSettings'), onPress: device.openSettings };
+  // Android 14 denies exact alarms by default, and expo-notifications does not report that.
+  const hasAlarmHint = device.platform === 'android' && isEnabled && !isDenied;
 
   return (
     <Card>
@@ -22,10 +26,14 @@ export function NotificationSetting() {
         onValueChange={setEnabled}
       />
       {isDenied && (
+        <Notice icon={BellOff} message={t('settings.notifications.denied')} action={action} />
+      )}
+      {hasAlarmHint && (
         <Notice
-          icon={BellOff}
-          message={t('settings.notifications.denied')}
-          action={{ label: t('settings.notifications.openSettings'), onPress: device.openSettings }}
+          tone="neutral"
+          icon={AlarmClock}
+          message={t('settings.notifications.alarmHint')}
+          action={action}
         />
       )}
     </Card>
