@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { createPins, parseAvailability } from '../utils/map/pinState';
-import { getCurrentRange } from '../utils/map/viewedRange';
 import { getLocalDate, parseRange } from '../utils/time';
+import { getCurrentRange } from '../utils/timeRanges';
 import { useNow, useOfficeTime } from './useClock';
 import { useFloor, useFloorAvailability, useFloorResources } from './useFloors';
 import { useUpcomingBookings } from './useUpcomingBookings';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { getCurrentRange } from '../utils/map/viewedRange';
 import { floorToStep, serializeRange } from '../utils/time';
+import { getCurrentRange } from '../utils/timeRanges';
 import { useApi } from './useApi';
 import { useNow } from './useClock';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { changeRangeStart, getDefaultRange } from '../utils/bookings/defaultRange';
-import { clampRange, moveRangeEnd, moveRangeToDate } from '../utils/map/viewedRange';
 import { getLocalDate } from '../utils/time';
+import { clampRange, moveRangeEnd, moveRangeToDate } from '../utils/timeRanges';
 import { useNow, useOfficeTime } from './useClock';
 import { useResourceDay } from './useResourceDay';
 

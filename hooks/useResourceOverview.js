@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { findViewedBooking } from '../utils/bookings/bookingState';
 import { getResourceStatus } from '../utils/bookings/resourceStatus';
-import { getCurrentRange } from '../utils/map/viewedRange';
 import { getLocalDate, hasOverlap } from '../utils/time';
+import { getCurrentRange } from '../utils/timeRanges';
 import { useMembership } from './useAccount';
 import { useActiveBookings } from './useBookings';
 import { useNow, useOfficeTime } from './useClock';

@@ -68,7 +68,7 @@ export function ceilToStep(instant) {
 }
 
 /** Returns the UTC offset of `timezone` at `instant`, in minutes. */
-export function getUtcOffset(instant, timezone) {
+function getUtcOffset(instant, timezone) {
   const stepStart = floorToStep(parseInstant(instant));
   const cacheKey = `${timezone}@${stepStart}`;
   if (!offsetCache.has(cacheKey)) {

@@ -4,8 +4,8 @@ import { useNow, useOfficeTime } from '../../hooks/useClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getDefaultRange } from '../../utils/bookings/defaultRange';
-import { getCurrentRange } from '../../utils/map/viewedRange';
 import { getLocalDate, hasOverlap, parseInstant } from '../../utils/time';
+import { getCurrentRange } from '../../utils/timeRanges';
 import { Notice } from '../Notice';
 import { OfflineNotice } from './OfflineNotice';
 

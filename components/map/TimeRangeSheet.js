@@ -1,14 +1,14 @@
 import { useNow, useOfficeTime } from '../../hooks/useClock';
 import { useTranslation } from '../../hooks/useTranslation';
 import { colors } from '../../styles/colors';
+import { floorToStep, getLocalDate, HOUR } from '../../utils/time';
 import {
   getPresetRange,
   moveRangeEnd,
   moveRangeStart,
   moveRangeToDate,
   RANGE_PRESETS,
-} from '../../utils/map/viewedRange';
-import { floorToStep, getLocalDate, HOUR } from '../../utils/time';
+} from '../../utils/timeRanges';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip, ChipRow } from '../Chip';

@@ -3,7 +3,7 @@
 export const MAX_NAME_LENGTH = 100;
 export const LEVEL_RANGE = { min: -20, max: 200 };
 export const WIDTH_RANGE = { min: 1, max: 1000 };
-export const CAPACITY_RANGE = { min: 1, max: 1000 };
+const CAPACITY_RANGE = { min: 1, max: 1000 };
 export const MAX_ATTRIBUTE_COUNT = 20;
 export const MIN_CORNER_COUNT = 3;
 export const MAX_CORNER_COUNT = 100;

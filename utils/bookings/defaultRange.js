@@ -1,4 +1,3 @@
-import { MAX_DURATION, clampRange } from '../map/viewedRange';
 import {
   HOUR,
   STEP,
@@ -12,12 +11,13 @@ import {
   hasOverlap,
   parseRange,
 } from '../time';
+import { MAX_DURATION, clampRange, moveRangeStart } from '../timeRanges';
 
 const WORKDAY_START = '09:00';
 const WORKDAY_END = '17:00';
 
 /** A desk runs until the end of the workday, for 1 to 10 hours; anything else for 1 hour. */
-export function getDefaultDuration(type, start, timezone) {
+function getDefaultDuration(type, start, timezone) {
   if (type !== 'desk') return HOUR;
   const workdayEnd = getInstant(getLocalDate(start, timezone), WORKDAY_END, timezone);
   return Math.min(Math.max(workdayEnd - start, HOUR), MAX_DURATION);
@@ -57,9 +57,9 @@ export function getDefaultRange({ type, date, now, timezone, busy = [], earliest
 /** Moves the start of `range`. A desk keeps an end that is still ahead; all else its duration. */
 export function changeRangeStart({ type, range, start, now }) {
   const validStart = floorToStep(Math.max(start, now));
-  const keepsEnd = type === 'desk' && range.end > validStart;
-  const end = keepsEnd ? range.end : validStart + range.end - range.start;
-  return clampRange({ start: validStart, end }, now);
+  return type === 'desk' && range.end > validStart
+    ? clampRange({ start: validStart, end: range.end }, now)
+    : moveRangeStart(range, validStart, now);
 }
 
 /** Returns the next range with the local start time and the duration of a past `booking`. */

@@ -1,4 +1,4 @@
-import { addDays, floorToStep, getInstant, getLocalDate, getLocalTime, HOUR, STEP } from '../time';
+import { addDays, floorToStep, getInstant, getLocalDate, getLocalTime, HOUR, STEP } from './time';
 
 export const MAX_DURATION = 10 * HOUR;
 

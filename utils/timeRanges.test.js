@@ -1,5 +1,5 @@
-import { getBerlinTime, TODAY, TOMORROW } from '../../test/fixtures';
-import { parseInstant } from '../time';
+import { getBerlinTime, TODAY, TOMORROW } from '../test/fixtures';
+import { parseInstant } from './time';
 import {
   getCurrentRange,
   getPresetRange,
@@ -7,7 +7,7 @@ import {
   moveRangeStart,
   moveRangeToDate,
   RANGE_PRESETS,
-} from './viewedRange';
+} from './timeRanges';
 
 const TIMEZONE = 'Europe/Berlin';
 const [MORNING] = RANGE_PRESETS;
