@@ -3,6 +3,14 @@ const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// Chromium would load these pages of its own toolbar for every test, which doubles the start-up time.
+const TOOLBAR_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
 const EXPORT_PORT = process.env.E2E_PREVIEW_PORT ?? '8390';
 
 function findChromium() {
@@ -41,7 +49,7 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ['--disable-quic'],
+      args: ['--disable-quic', '--disable-gpu', `--disable-features=${TOOLBAR_FEATURES}`],
     },
   },
 });

@@ -16,14 +16,14 @@ test('a cold start without a network shows the plan and the bookings', async ({
   const member = await office.addMember();
   await createBooking(member, desk, '08:00', '17:00');
   const page = await openApp(member);
-  await expect(page.getByTestId('plan-canvas').locator('image')).toBeAttached();
+  await expect(page.getByTestId('plan-floor').locator('img')).toBeAttached();
   await waitForOfflineCopy(page, 'dayStart');
 
   await setOffline(page, true);
   await page.reload();
 
   await expect(page.getByTestId('offline-banner')).toContainText('Last updated Today, 08:00');
-  await expect(page.getByTestId('plan-canvas').locator('image')).toBeAttached();
+  await expect(page.getByTestId('plan-floor').locator('img')).toBeAttached();
   await expectPinState(page, 'Desk 4.12', 'booked');
   await openTab(page, 'My bookings');
   await expect(page.getByText('08:00 – 17:00').last()).toBeVisible();

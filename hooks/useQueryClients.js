@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createPersistOptions } from '../api/offlineCache';
 import { createQueryClient } from '../api/queryClient';
 import { selectMembership, useSessionStore } from '../stores/sessionStore';
@@ -9,13 +9,28 @@ export function useOwnQueryClient() {
   return queryClient;
 }
 
-/** Returns the options that keep the offline copy of `membershipId`. */
-export function usePersistOptions(membershipId) {
+// The persister throttles its writes, so one can follow the end of its screens or its session.
+const mountedClients = new Set();
+
+/** Returns the props of the `PersistQueryClientProvider` that keeps `membershipId`'s offline copy. */
+export function usePersistedClient(membershipId) {
+  const client = useOwnQueryClient();
   const [persistOptions] = useState(() =>
     createPersistOptions({
       membershipId,
-      isActive: () => selectMembership(useSessionStore.getState())?.id === membershipId,
+      isActive: () =>
+        mountedClients.has(client) &&
+        selectMembership(useSessionStore.getState())?.id === membershipId,
     }),
   );
-  return persistOptions;
+
+  useEffect(() => {
+    mountedClients.add(client);
+    return () => mountedClients.delete(client);
+  }, [client]);
+
+  // However recent the restored copy is, it has missed the events since it was stored.
+  const onSuccess = () => client.invalidateQueries({ refetchType: 'none' });
+
+  return { client, persistOptions, onSuccess };
 }

@@ -11,7 +11,7 @@ import {
   usePushRegistration,
   useScheduledNotifications,
 } from '../hooks/usePushDelivery';
-import { useOwnQueryClient, usePersistOptions } from '../hooks/useQueryClients';
+import { usePersistedClient } from '../hooks/useQueryClients';
 import { useReportSender } from '../hooks/useReportSender';
 import { MemberNavigator } from './MemberNavigator';
 import { navigationTheme } from './theme';
@@ -44,10 +44,7 @@ function MemberNavigation({ linking }) {
 /** The app of one membership, with a cache of its own. */
 export function MemberRoot({ membershipId, linking }) {
   return (
-    <PersistQueryClientProvider
-      client={useOwnQueryClient()}
-      persistOptions={usePersistOptions(membershipId)}
-    >
+    <PersistQueryClientProvider {...usePersistedClient(membershipId)}>
       <MemberNavigation linking={linking} />
     </PersistQueryClientProvider>
   );

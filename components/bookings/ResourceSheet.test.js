@@ -52,7 +52,7 @@ test('a booking from 22:00 to 02:00 is on the timeline of both days', async () =
   fireEvent.press(screen.getByRole('radio', { name: 'Tomorrow' }));
 
   await findButton('Book tomorrow, 09:00 – 10:00');
-  expect(screen.getByLabelText('Timeline: booked 22:00 – 02:00')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Timeline: booked 22:00 – 02:00')).toBeOnTheScreen();
 });
 
 test('a start that passes while the sheet is open becomes now, and the end stays', async () => {
