@@ -4,14 +4,14 @@ from uuid import UUID
 
 from cachetools import LRUCache
 from pydantic import TypeAdapter
-from sqlalchemy import Select, bindparam, select, tuple_
+from sqlalchemy import Integer, Select, bindparam, cast, func, select, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.floors.models import FloorRow
-from floorspot.pagination import CursorText, Page, decode_cursor, split_page
+from floorspot.pagination import CursorInteger, CursorText, Page, decode_cursor, split_page
 from floorspot.resources.located import RESOURCE_COLUMNS, SELECT_LOCATED_RESOURCES
 from floorspot.resources.models import ResourceRow
 from floorspot.resources.schemas import LocatedResource, Resource
@@ -23,7 +23,7 @@ LAYOUT_CACHE_BYTES = 16 * 1024 * 1024
 _layout_cache: LRUCache[tuple[UUID, int], bytes] = LRUCache(LAYOUT_CACHE_BYTES, getsizeof=len)
 
 _SORT_KEY = (col(ResourceRow.search_name), col(ResourceRow.id))
-_CURSOR_ADAPTER = TypeAdapter(tuple[CursorText, UUID])
+_CURSOR_ADAPTER = TypeAdapter(tuple[CursorInteger, CursorText, UUID])
 _RESOURCE_LIST_ADAPTER = TypeAdapter(list[Resource])
 
 _SELECT_LAYOUT_VERSION = select(col(FloorRow.layout_version)).where(
@@ -64,13 +64,16 @@ async def load_layout_json(session: AsyncSession, floor_id: UUID, layout_version
 async def search_resources_by_name(
     session: AsyncSession, org_id: UUID, query: str, cursor: str | None, limit: int
 ) -> Page[LocatedResource]:
-    statement = SELECT_LOCATED_RESOURCES.add_columns(col(ResourceRow.search_name)).where(
+    """List matches shortest first, so that "Desk 2" precedes "Desk 12"; all by name otherwise."""
+    name_length = func.length(col(ResourceRow.search_name)) if query else cast(0, Integer)
+    sort_key = (name_length.label("name_length"), *_SORT_KEY)
+    statement = SELECT_LOCATED_RESOURCES.add_columns(*sort_key[:2]).where(
         col(ResourceRow.org_id) == org_id,
         col(ResourceRow.deleted_at).is_(None),
         contains_query(col(ResourceRow.search_name), query),
     )
     if cursor:
-        statement = statement.where(tuple_(*_SORT_KEY) > decode_cursor(cursor, _CURSOR_ADAPTER))
-    rows = await fetch_dicts(session, statement.order_by(*_SORT_KEY).limit(limit + 1))
-    items, next_cursor = split_page(rows, limit, itemgetter("search_name", "id"))
+        statement = statement.where(tuple_(*sort_key) > decode_cursor(cursor, _CURSOR_ADAPTER))
+    rows = await fetch_dicts(session, statement.order_by(*sort_key).limit(limit + 1))
+    items, next_cursor = split_page(rows, limit, itemgetter("name_length", "search_name", "id"))
     return Page[LocatedResource].model_validate({"items": items, "next_cursor": next_cursor})

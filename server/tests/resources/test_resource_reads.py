@@ -90,3 +90,10 @@ def test_pages_cover_equal_names_once(client, factory, floor, employee_headers):
 
     assert [item["id"] for item in first["items"] + second["items"]] == desk_ids
     assert second["nextCursor"] is None
+
+
+def test_name_search_lists_the_closest_match_first(client, factory, floor, employee_headers):
+    for name in ["Desk 102", "Desk 12", "Desk 2"]:
+        factory.create_desk(floor, name=name)
+
+    assert search_names(client, employee_headers, q="desk 2") == ["Desk 2", "Desk 12", "Desk 102"]
