@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 
+// A longer title would wrap beside the back button on a narrow phone.
+const MAX_LARGE_TITLE_LENGTH = 14;
+
 export function BackButton() {
   const navigation = useNavigation();
   const { t } = useTranslation();
@@ -27,7 +30,9 @@ export function ScreenHeader({ title, subtitle, hasBackButton, trailing, childre
             <>
               <AppText
                 role="heading"
-                variant={hasBackButton && title.length > 15 ? 'heading' : 'title'}
+                variant={
+                  hasBackButton && title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+                }
                 numberOfLines={2}
                 maxFontSizeMultiplier={1.2}
               >

@@ -17,6 +17,15 @@ import { tokenStorage } from './tokenStorage.fake';
 // The bottom sheet calls this method of React Native, which react-native-web has by its old name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
+// To reveal a focused element, a browser scrolls even a view that hides its overflow, which lifts an
+// opening sheet off the bottom edge. A phone's views never scroll that way.
+function undoHiddenScroll({ target }) {
+  if (target instanceof Element && getComputedStyle(target).overflow === 'hidden') {
+    target.scrollTo(0, 0);
+  }
+}
+document.addEventListener('scroll', undoHiddenScroll, { capture: true });
+
 // End-to-end tests share one export of the preview and point it at a server of their own.
 const apiUrl = localStorage.getItem('floorspot.dev.apiUrl') ?? API_URL;
 const pushOptions = JSON.parse(localStorage.getItem('floorspot.dev.pushOptions'));

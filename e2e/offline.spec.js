@@ -22,7 +22,7 @@ test('a cold start without a network shows the plan and the bookings', async ({
   await setOffline(page, true);
   await page.reload();
 
-  await expect(page.getByTestId('offline-banner')).toContainText('Last updated Today, 08:00');
+  await expect(page.getByTestId('offline-banner')).toContainText('Last update: Today, 08:00');
   await expect(page.getByTestId('plan-floor').locator('img')).toBeAttached();
   await expectPinState(page, 'Desk 4.12', 'booked');
   await openTab(page, 'My bookings');

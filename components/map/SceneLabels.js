@@ -24,7 +24,7 @@ function Label({
   label: { text, kind, box, isEmpty, isOwn, isLeftAligned, coversDots },
   isPlanLight,
 }) {
-  const { fontSize, letterSpacing } = LABEL_METRICS[kind];
+  const { fontSize, letterSpacing, padding } = LABEL_METRICS[kind];
   const kindStyles = {
     highlight: isOwn ? styles.own : [styles.highlight, isPlanLight && styles.darkHighlight],
     name: styles.backed,
@@ -39,7 +39,7 @@ function Label({
     <BoxedText
       testID="plan-label"
       box={box}
-      style={[{ fontSize, letterSpacing }, kindStyles[kind]]}
+      style={[{ fontSize, letterSpacing, paddingHorizontal: padding / 2 }, kindStyles[kind]]}
     >
       {text}
     </BoxedText>
