@@ -63,6 +63,13 @@ for (const deskCount of [500, 2000]) {
   });
 }
 
+test('a room of the demo office', async ({ server, openApp, capture }) => {
+  const page = await openMap(openApp, await server.signIn('employee@example.com'));
+  await tapPin(page, 'Birch');
+  await expect(page.getByRole('heading', { name: 'Birch' })).toBeVisible();
+  await capture(page, 'map-view-room-selected');
+});
+
 test('controls', async ({ server, openApp, capture, t }) => {
   const page = await openMap(openApp, await server.signIn('employee@example.com'));
   async function captureSheet(name) {

@@ -71,6 +71,8 @@ function readShapeCentres(page, testId) {
     .getByTestId(testId)
     .evaluateAll((paths) =>
       paths.flatMap((path) => {
+        // A redraw can remove a path between the locator's lookup and this callback.
+        if (!path.isConnected) return [];
         const bounds = path.ownerSVGElement.getBoundingClientRect();
         const viewBox = path.ownerSVGElement.viewBox.baseVal;
         const scale = bounds.width / viewBox.width;
