@@ -21,6 +21,8 @@ class AppContext:
     clock: Clock
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    read_session_factory: async_sessionmaker[AsyncSession]
+    """Sends no BEGIN or COMMIT. Under READ COMMITTED, each query has its own snapshot anyway."""
     event_hub: EventHub
 
 
@@ -31,6 +33,10 @@ def create_context(
     session_factory = async_sessionmaker(
         engine, class_=AsyncSession, expire_on_commit=False, info={PUSH_GATEWAY_KEY: push_gateway}
     )
+    read_session_factory = async_sessionmaker(
+        engine.execution_options(isolation_level="AUTOCOMMIT"), class_=AsyncSession
+    )
+    event_hub = EventHub(settings.database_url)
     return AppContext(
-        settings, mailer, clock, engine, session_factory, EventHub(settings.database_url)
+        settings, mailer, clock, engine, session_factory, read_session_factory, event_hub
     )

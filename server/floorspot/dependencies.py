@@ -16,9 +16,14 @@ def get_context(connection: HTTPConnection) -> AppContext:
 
 
 async def _open_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with get_context(connection).session_factory() as session:
-        yield session
-        await session.commit()
+    context = get_context(connection)
+    if connection.scope["method"] == "GET":
+        async with context.read_session_factory() as session:
+            yield session
+    else:
+        async with context.session_factory() as session:
+            yield session
+            await session.commit()
 
 
 async def _get_now(connection: HTTPConnection) -> datetime:
@@ -30,7 +35,10 @@ async def _get_mailer(connection: HTTPConnection) -> Mailer:
 
 
 SessionDep = Annotated[AsyncSession, Depends(_open_session, scope="function")]
-"""Commits after the handler returns and before the response is sent; rolls back on an error."""
+"""Commits after the handler returns and before the response is sent; rolls back on an error.
+
+A GET has no transaction, so its handler must neither write nor lock rows.
+"""
 
 Now = Annotated[datetime, Depends(_get_now)]
 MailerDep = Annotated[Mailer, Depends(_get_mailer)]
