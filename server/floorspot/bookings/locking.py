@@ -5,7 +5,7 @@ from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import BindParameter, bindparam, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -19,6 +19,9 @@ from floorspot.resources.located import SELECT_LOCATED_RESOURCES
 from floorspot.resources.models import ResourceRow
 from floorspot.resources.schemas import LocatedResource
 
+# Expanded for IN: with `= ANY`, PostgreSQL assumes ten ids and plans each execution anew.
+_RESOURCE_IDS: BindParameter[list[UUID]] = bindparam("resource_ids", expanding=True)
+
 _LOCK_MEMBER = (
     select(col(MembershipRow.share_location), col(MembershipRow.display_name))
     .where(
@@ -29,14 +32,14 @@ _LOCK_MEMBER = (
 )
 _LOCK_RESOURCES = (
     SELECT_LOCATED_RESOURCES.where(
-        col(ResourceRow.id) == any_(bindparam("resource_ids")),
+        col(ResourceRow.id).in_(_RESOURCE_IDS),
         col(ResourceRow.org_id) == bindparam("org_id"),
     )
     .order_by(col(ResourceRow.id))
     .with_for_update(of=ResourceRow, key_share=True)
 )
 _IS_OWN = col(BookingRow.membership_id) == bindparam("membership_id")
-_IS_OF_RESOURCES = col(BookingRow.resource_id) == any_(bindparam("resource_ids"))
+_IS_OF_RESOURCES = col(BookingRow.resource_id).in_(_RESOURCE_IDS)
 _LOCK_BOOKINGS = select_for_update(
     (is_overdue(bindparam("now")) & (_IS_OWN | _IS_OF_RESOURCES))
     | (col(BookingRow.id) == bindparam("booking_id"))
