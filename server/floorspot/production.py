@@ -1,5 +1,7 @@
 """The production entry: the application with its real services."""
 
+import gc
+
 from fastapi import FastAPI
 
 from floorspot.clock import SystemClock
@@ -11,4 +13,8 @@ from floorspot.settings import ProductionSettings, load_settings
 
 def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
-    return create_app(settings, SmtpMailer(settings), WebSocketPushGateway(), SystemClock())
+    app = create_app(settings, SmtpMailer(settings), WebSocketPushGateway(), SystemClock())
+    # Modules, routes and schemas are never freed. Scanning them would stall every request.
+    gc.collect()
+    gc.freeze()
+    return app
