@@ -44,7 +44,7 @@ class MembershipRow(SQLModel, table=True):
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
-        Index("ix_memberships_role", "org_id", "role"),
+        Index("ix_memberships_role", "org_id", "role", postgresql_where=text("deleted_at IS NULL")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

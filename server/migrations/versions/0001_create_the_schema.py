@@ -188,7 +188,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_memberships_home_zone_id"), "memberships", ["home_zone_id"], unique=False
     )
-    op.create_index("ix_memberships_role", "memberships", ["org_id", "role"], unique=False)
+    op.create_index(
+        "ix_memberships_role",
+        "memberships",
+        ["org_id", "role"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
     op.create_index(
         "ix_memberships_search_text",
         "memberships",
