@@ -38,7 +38,8 @@ class Rank(IntEnum):
     INSIDE_WORD = 1
 
 
-TRIGRAM_LENGTH = 3
+# The shortest word that yields a trigram. At the start of a word, the preceding space counts.
+TRIGRAM_WORD_LENGTHS = {Rank.WORD_START: 2, Rank.INSIDE_WORD: 3}
 
 _CURSOR_KEY = TypeAdapter(tuple[Rank, CursorText, UUID])
 _FIRST_KEY = (Rank.WORD_START, "", UUID(int=0))
@@ -78,7 +79,6 @@ async def search_people(
     does not sort thousands of matches.
     """
     words = [escape_like(word) for word in split_query(query)]
-    has_trigram = any(len(word) >= TRIGRAM_LENGTH for word in words)
     first_rank, *last_key = decode_cursor(cursor, _CURSOR_KEY) if cursor else _FIRST_KEY
     parameters = {
         **build_today_parameters(viewer, now),
@@ -94,6 +94,7 @@ async def search_people(
             last_key if rank == first_rank else _FIRST_KEY[1:]
         )
         parameters["row_limit"] = limit + 1 - len(rows)
+        has_trigram = any(len(word) >= TRIGRAM_WORD_LENGTHS[rank] for word in words)
         statement = _build_search(rank, len(words), has_trigram, people_filter)
         rows += await fetch_dicts(session, statement, parameters)
 
