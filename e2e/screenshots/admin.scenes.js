@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { choosePlan, createRectangle, openEditor, selectTool } from '../support/admin';
 import { pressButton, setOffline } from '../support/app';
 import { tapPin, tapPlan } from '../support/map';
@@ -7,7 +8,7 @@ import { expect, failRequests, stallRequests, test } from './scenes';
 const PDF_FILE = { name: 'plan.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') };
 
 async function signInToDemoFloor(server) {
-  const admin = await server.signIn('admin@example.com');
+  const admin = await server.signIn(TEST_LOGINS.admin);
   const buildings = await admin.get('/buildings');
   const floors = buildings.flatMap((building) => building.floors);
   return { admin, floor: floors.find((floor) => floor.name === 'Floor 4') };

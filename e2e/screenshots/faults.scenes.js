@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton, setOffline } from '../support/app';
 import { chooseFile, PHOTO_PATH, reportFault } from '../support/faults';
 import { tapPin } from '../support/map';
@@ -15,7 +16,7 @@ const pressFirstButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).first().click();
 
 test('report form', async ({ server, openApp, capture, t }) => {
-  const employee = await server.signIn('employee@example.com');
+  const employee = await server.signIn(TEST_LOGINS.employee);
   const { resourceId } = await findPrinterFault(employee);
   const page = await openApp(employee, { path: `/report/${resourceId}` });
   const description = page.getByLabel(t('faults.report.description'));
@@ -80,7 +81,7 @@ test('resource sheet', async ({ office, openApp, capture, t }) => {
 });
 
 test('my reports', async ({ server, openApp, capture }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: '/reports' });
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: '/reports' });
   await page.getByText(DESCRIPTION).waitFor();
   await capture(page, 'faults-mine-filled');
 
@@ -90,7 +91,7 @@ test('my reports', async ({ server, openApp, capture }) => {
 });
 
 test('fault list', async ({ server, openApp, capture, t }) => {
-  const page = await openApp(await server.signIn('housekeeper@example.com'), { path: '/faults' });
+  const page = await openApp(await server.signIn(TEST_LOGINS.housekeeper), { path: '/faults' });
   await page.getByText(DESCRIPTION).waitFor();
   await capture(page, 'faults-list-filled');
 
@@ -108,7 +109,7 @@ test('fault list', async ({ server, openApp, capture, t }) => {
 });
 
 test('fault detail', async ({ server, openApp, capture, t }) => {
-  const housekeeper = await server.signIn('housekeeper@example.com');
+  const housekeeper = await server.signIn(TEST_LOGINS.housekeeper);
   const fault = await findPrinterFault(housekeeper);
   const page = await openApp(housekeeper, { path: `/faults/${fault.id}` });
   await page.getByLabel(t('faults.photo.open')).waitFor();

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton, setOffline } from '../support/app';
 import { selectOption } from '../support/booking';
 import { createBooking } from '../support/office';
@@ -7,7 +8,7 @@ const SEARCH_PATH = /\/resources\/search/;
 const getFirstResult = (page) => page.getByTestId('search-result').first();
 
 test('Find space', async ({ server, openApp, capture, t }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: '/find' });
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: '/find' });
   await expect(getFirstResult(page)).toBeVisible();
   await capture(page, 'find-desks');
   await selectOption(page, t('resources.type.room'));
@@ -28,7 +29,7 @@ test('Find space', async ({ server, openApp, capture, t }) => {
 });
 
 test('Equipment', async ({ server, openApp, capture }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: '/equipment' });
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: '/equipment' });
   await expect(getFirstResult(page)).toBeVisible();
   await capture(page, 'find-equipment');
 });
@@ -45,7 +46,7 @@ test('a search that loads or fails', async ({ office, openApp, capture, t }) => 
 });
 
 test('the panic button', async ({ server, openApp, capture, t }) => {
-  const member = await server.signIn('housekeeper@example.com');
+  const member = await server.signIn(TEST_LOGINS.housekeeper);
   const page = await openApp(member, { path: '/find' });
   await expect(getFirstResult(page)).toBeVisible();
   await pressButton(page, t('bookings.panic.title'));

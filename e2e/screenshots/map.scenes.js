@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { generateAvailability } from '../../dev/generatedFloor';
 import { getBerlinTime } from '../../test/fixtures';
 import { pressButton, setOffline } from '../support/app';
@@ -45,7 +46,7 @@ function fillAvailability(resources) {
 
 for (const [name, floorName] of Object.entries(DEMO_FLOORS)) {
   test(`demo floor: ${floorName}`, async ({ server, openApp, capture, t }) => {
-    const page = await openMap(openApp, await server.signIn('employee@example.com'));
+    const page = await openMap(openApp, await server.signIn(TEST_LOGINS.employee));
     await selectFloor(page, floorName);
     await captureZoomLevels({ page, capture, t }, name, 1.8);
   });
@@ -64,14 +65,14 @@ for (const deskCount of [500, 2000]) {
 }
 
 test('a room of the demo office', async ({ server, openApp, capture }) => {
-  const page = await openMap(openApp, await server.signIn('employee@example.com'));
+  const page = await openMap(openApp, await server.signIn(TEST_LOGINS.employee));
   await tapPin(page, 'Birch');
   await expect(page.getByRole('heading', { name: 'Birch' })).toBeVisible();
   await capture(page, 'map-view-room-selected');
 });
 
 test('controls', async ({ server, openApp, capture, t }) => {
-  const page = await openMap(openApp, await server.signIn('employee@example.com'));
+  const page = await openMap(openApp, await server.signIn(TEST_LOGINS.employee));
   async function captureSheet(name) {
     await capture(page, `map-sheet-${name}`);
     await pressButton(page, t('common.close'));

@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton, setOffline } from '../support/app';
 import { expect, failRequests, stallRequests, test } from './scenes';
 
@@ -9,7 +10,7 @@ const PASTED_LIST = [
 ].join('\n');
 
 test('member list and details', async ({ server, openApp, capture, t }) => {
-  const page = await openApp(await server.signIn('admin@example.com'), { path: MEMBERS_PATH });
+  const page = await openApp(await server.signIn(TEST_LOGINS.admin), { path: MEMBERS_PATH });
   await expect(page.getByText('Aisha Bello')).toBeVisible();
   await capture(page, 'members-list');
 

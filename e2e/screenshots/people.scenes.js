@@ -1,3 +1,4 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { openTab, pressButton, setOffline } from '../support/app';
 import { expectCentredOn, tapPin } from '../support/map';
 import { createBooking, createOffice } from '../support/office';
@@ -14,7 +15,7 @@ function selectFilter(page, label) {
 }
 
 test('people', async ({ server, openApp, capture, t }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: '/people' });
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: '/people' });
   await expect(page.getByTestId('person-card').first()).toBeVisible();
   await capture(page, 'people-list-filled');
 
@@ -91,8 +92,8 @@ test('organisation switcher', async ({ server, office, openApp, capture, t }) =>
 });
 
 test('profile', async ({ server, openApp, capture, t }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: '/profile' });
-  await expect(page.getByText('employee@example.com')).toBeVisible();
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: '/profile' });
+  await expect(page.getByText(TEST_LOGINS.employee)).toBeVisible();
   await capture(page, 'people-profile-filled');
 
   await page.getByLabel(t('people.profile.labels.phone')).fill('ask reception');

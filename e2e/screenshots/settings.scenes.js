@@ -1,10 +1,11 @@
+import { TEST_LOGINS } from '../../dev/testLogins';
 import { pressButton, setOffline } from '../support/app';
 import { expect, failRequests, stallRequests, test } from './scenes';
 
 const HOME_ZONE_PATH = '/settings/home-zone';
 
 test('settings', async ({ server, openApp, capture, t }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: '/settings' });
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: '/settings' });
   await expect(page.getByText(t('settings.privacy'), { exact: true })).toBeVisible();
   await capture(page, 'settings-main-filled');
 
@@ -23,7 +24,7 @@ test('settings', async ({ server, openApp, capture, t }) => {
 test('notifications denied', async ({ server, openApp, capture, t }) => {
   const denyNotifications = () =>
     localStorage.setItem('floorspot.dev.pushOptions', '{"permission":"denied"}');
-  const page = await openApp(await server.signIn('employee@example.com'), {
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), {
     path: '/settings',
     prepare: (newPage) => newPage.addInitScript(denyNotifications),
   });
@@ -32,7 +33,7 @@ test('notifications denied', async ({ server, openApp, capture, t }) => {
 });
 
 test('home zone', async ({ server, openApp, capture }) => {
-  const page = await openApp(await server.signIn('employee@example.com'), { path: HOME_ZONE_PATH });
+  const page = await openApp(await server.signIn(TEST_LOGINS.employee), { path: HOME_ZONE_PATH });
   await expect(page.getByRole('radiogroup').first()).toBeVisible();
   await capture(page, 'settings-home-zone-filled');
 });
