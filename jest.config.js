@@ -32,7 +32,10 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: 2,
+  // A file's first screen test also transforms the modules that React Native loads lazily.
+  testTimeout: 60_000,
   projects: [
     createProject('ios', ['<rootDir>/**/*.test.js']),
     // Only screens, components and device services can differ between the platforms.
