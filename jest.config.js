@@ -1,22 +1,47 @@
-const TRANSFORMED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
-  '@react-navigation',
-  'standard-navigation',
+// Babel takes over a minute to transform the dependencies into an empty cache. SWC takes seconds, so
+// it transforms the packages that are published without Flow or TypeScript.
+const SWC_PACKAGES = [
   '@formatjs',
+  '@react-navigation',
   'i18n-js',
   'make-plural',
+  'react-native-animatable',
+  'react-native-gesture-handler',
+  'react-native-modal',
+  'react-native-reanimated',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-svg',
+  'standard-navigation',
+];
+const BABEL_PACKAGES = ['react-native', '@react-native', 'expo', '@expo'];
+const SWC_TRANSFORMER = [
+  '@swc/jest',
+  {
+    jsc: {
+      parser: { syntax: 'ecmascript', jsx: true },
+      transform: { react: { runtime: 'automatic' } },
+    },
+  },
 ];
 
-function createProject(platform, testMatch) {
+// Their modules import nothing from React Native, so their tests need no platform preset.
+const PLAIN_DIRECTORIES = '<rootDir>/{locales,styles,utils}';
+
+const sharedOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${[...SWC_PACKAGES, ...BABEL_PACKAGES].join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createPlatformProject(platform, testMatch) {
   return {
+    ...sharedOptions,
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch,
-    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/'],
-    modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
@@ -24,10 +49,7 @@ function createProject(platform, testMatch) {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    transform: { [`/node_modules/(${SWC_PACKAGES.join('|')})/.+\\.js$`]: SWC_TRANSFORMER },
   };
 }
 
@@ -37,8 +59,14 @@ module.exports = {
   // A file's first screen test also transforms the modules that React Native loads lazily.
   testTimeout: 60_000,
   projects: [
-    createProject('ios', ['<rootDir>/**/*.test.js']),
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: [`${PLAIN_DIRECTORIES}/**/*.test.js`],
+      transform: { '\\.js$': SWC_TRANSFORMER },
+    },
+    createPlatformProject('ios', ['<rootDir>/**/*.test.js', `!${PLAIN_DIRECTORIES}/**`]),
     // Only screens, components and device services can differ between the platforms.
-    createProject('android', ['<rootDir>/{screens,components,services}/**/*.test.js']),
+    createPlatformProject('android', ['<rootDir>/{components,screens,services}/**/*.test.js']),
   ],
 };
