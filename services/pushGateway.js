@@ -18,14 +18,24 @@ const FOREGROUND_BEHAVIOR = {
   shouldSetBadge: false,
 };
 
-/** `showTimes` maps a message id to the time at which the phone showed it or will show it. */
+/** `showTimes` maps a message id to the time at which it was shown or is scheduled. */
 const pushStore = createPersistedStore(
   () => ({ installationId: null, hasAsked: false, showTimes: {} }),
   { name: 'floorspot.push', version: 1 },
 );
 
-function wasShown(id) {
-  return pushStore.getState().showTimes[id] <= Date.now();
+async function getPendingIds() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier }) => identifier);
+}
+
+/** Android can fire an alarm late, so a past time counts only if the id is no longer pending. */
+function getShownTimes(pendingIds) {
+  const now = Date.now();
+  const entries = Object.entries(pushStore.getState().showTimes).filter(
+    ([id, time]) => time <= now && time > now - SHOW_TIME_RETENTION && !pendingIds.includes(id),
+  );
+  return Object.fromEntries(entries);
 }
 
 /** On Android every request pauses the app, which closes its socket, even if nothing is asked. */
@@ -42,9 +52,49 @@ function postNotification({ id, body, payload }, trigger) {
   });
 }
 
+async function showMessage(message) {
+  if (message.id in getShownTimes(await getPendingIds())) return;
+  pushStore.setState(({ showTimes }) => ({
+    showTimes: { ...showTimes, [message.id]: Date.now() },
+  }));
+  await Notifications.cancelScheduledNotificationAsync(message.id);
+  await postNotification(message);
+}
+
+async function replaceScheduledMessages(messages) {
+  const pendingIds = await getPendingIds();
+  const shownTimes = getShownTimes(pendingIds);
+  const waitingMessages = messages.filter(
+    ({ id, showAt }) => showAt > Date.now() && !(id in shownTimes),
+  );
+  const waitingTimes = Object.fromEntries(waitingMessages.map(({ id, showAt }) => [id, showAt]));
+  pushStore.setState({ showTimes: { ...shownTimes, ...waitingTimes } });
+
+  const cancelledIds = pendingIds.filter((id) => !(id in waitingTimes));
+  const type = Notifications.SchedulableTriggerInputTypes.DATE;
+  await Promise.all([
+    ...cancelledIds.map((id) => Notifications.cancelScheduledNotificationAsync(id)),
+    // A notification replaces the pending one with the same identifier.
+    ...waitingMessages.map((message) => postNotification(message, { type, date: message.showAt })),
+  ]);
+}
+
+async function clearMessages() {
+  pushStore.setState({ showTimes: {} });
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
 /** Shows notifications with the phone's own scheduler; no push vendor is involved. */
 export function createPushGateway() {
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
+  let lastOperation = Promise.resolve();
+
+  /** Runs operations one at a time, because each reads the scheduler and then changes it. */
+  function enqueueOperation(operation) {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
 
   return {
     /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
@@ -80,42 +130,12 @@ export function createPushGateway() {
     },
 
     /** Shows a `PushMessage` now, unless one with its id has been shown. */
-    async show(message) {
-      if (wasShown(message.id)) return;
-      pushStore.setState(({ showTimes }) => ({
-        showTimes: { ...showTimes, [message.id]: Date.now() },
-      }));
-      await Notifications.cancelScheduledNotificationAsync(message.id);
-      await postNotification(message);
-    },
+    show: (message) => enqueueOperation(() => showMessage(message)),
 
     /** Makes `messages`, each a `ScheduledMessage`, the only ones that are waiting. */
-    async replaceScheduled(messages) {
-      const now = Date.now();
-      const entries = Object.entries(pushStore.getState().showTimes);
-      const waitingMessages = messages.filter(({ id, showAt }) => showAt > now && !wasShown(id));
-      const showTimes = Object.fromEntries([
-        ...entries.filter(([, time]) => time <= now && time > now - SHOW_TIME_RETENTION),
-        ...waitingMessages.map(({ id, showAt }) => [id, showAt]),
-      ]);
-      pushStore.setState({ showTimes });
-
-      const cancelledEntries = entries.filter(([id, time]) => time > now && !(id in showTimes));
-      const type = Notifications.SchedulableTriggerInputTypes.DATE;
-      await Promise.all([
-        ...cancelledEntries.map(([id]) => Notifications.cancelScheduledNotificationAsync(id)),
-        // A notification replaces the waiting one with the same identifier.
-        ...waitingMessages.map((message) =>
-          postNotification(message, { type, date: message.showAt }),
-        ),
-      ]);
-    },
+    replaceScheduled: (messages) => enqueueOperation(() => replaceScheduledMessages(messages)),
 
     /** Removes all waiting and shown notifications. */
-    async clear() {
-      pushStore.setState({ showTimes: {} });
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      await Notifications.dismissAllNotificationsAsync();
-    },
+    clear: () => enqueueOperation(clearMessages),
   };
 }

@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -28,12 +29,28 @@ const REMINDER = {
 const TAP_RESPONSE = { notification: { request: { content: { data: REMINDER.payload } } } };
 
 let gateway;
+/** The ids in the phone's scheduler. A test deletes one to fire its alarm. */
+let pendingIds;
+
+function mockScheduler() {
+  pendingIds = new Set();
+  Notifications.scheduleNotificationAsync.mockImplementation(async ({ identifier, trigger }) => {
+    if (trigger.date) pendingIds.add(identifier);
+  });
+  Notifications.cancelScheduledNotificationAsync.mockImplementation(async (id) =>
+    pendingIds.delete(id),
+  );
+  Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () =>
+    [...pendingIds].map((identifier) => ({ identifier })),
+  );
+}
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   gateway = createPushGateway();
   await gateway.clear();
   jest.clearAllMocks();
+  mockScheduler();
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 });
 
@@ -102,6 +119,15 @@ describe('scheduling', () => {
     expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
+  test('a failed call does not block the next one', async () => {
+    Notifications.getAllScheduledNotificationsAsync.mockRejectedValueOnce(new Error('Unavailable'));
+    await expect(gateway.replaceScheduled([REMINDER])).rejects.toThrow('Unavailable');
+
+    await gateway.replaceScheduled([REMINDER]);
+
+    expect([...pendingIds]).toEqual([REMINDER.id]);
+  });
+
   test('clear removes waiting and shown notifications', async () => {
     await gateway.clear();
     expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
@@ -118,6 +144,7 @@ describe('duplicates', () => {
   test("the server's reminder is not shown after the scheduled one", async () => {
     await gateway.replaceScheduled([REMINDER]);
     jest.setSystemTime(REMINDER.showAt);
+    pendingIds.delete(REMINDER.id);
     await gateway.replaceScheduled([]);
 
     await gateway.show(REMINDER);
@@ -134,6 +161,30 @@ describe('duplicates', () => {
   test('a shown message is not scheduled again', async () => {
     await gateway.show(REMINDER);
     await gateway.replaceScheduled([REMINDER]);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an alarm that is late', () => {
+  beforeEach(async () => {
+    await gateway.replaceScheduled([REMINDER]);
+    jest.setSystemTime(REMINDER.showAt + 5000);
+    Notifications.scheduleNotificationAsync.mockClear();
+  });
+
+  test("is replaced by the server's reminder", async () => {
+    await gateway.show(REMINDER);
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+    expect(pendingIds.size).toBe(0);
+  });
+
+  test('is cancelled when it is no longer listed', async () => {
+    await gateway.replaceScheduled([]);
+    expect(pendingIds.size).toBe(0);
+  });
+
+  test('does not count as shown after it was cancelled', async () => {
+    await Promise.all([gateway.replaceScheduled([]), gateway.show(REMINDER)]);
     expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
   });
 });
