@@ -1,30 +1,36 @@
-import { useState } from 'react';
-import { changeRangeStart, getDefaultRange } from '../utils/bookings/defaultRange';
+import { useEffect } from 'react';
+import {
+  changeRangeStart,
+  getDefaultRange,
+  getNextFreeRange,
+} from '../utils/bookings/defaultRange';
 import { getLocalDate } from '../utils/time';
 import { clampRange, moveRangeEnd, moveRangeToDate } from '../utils/timeRanges';
 import { useNow, useOfficeTime } from './useClock';
 import { useResourceDay } from './useResourceDay';
 
 /**
- * The range to book in a resource's sheet. It starts as `initialRange`, or else as the default for
- * the free time on `initialDate`. Once shown, it does not follow other members' bookings.
+ * The range to book in a resource's sheet, from the `RangeSelection` in `storedSelection`. Once
+ * shown, it does not follow other members' bookings. A range that has ended is discarded.
  */
-export function useRangeSelection(resource, { initialDate, initialRange }) {
+export function useRangeSelection(resource, storedSelection, setSelection) {
   const now = useNow();
   const { timezone, today } = useOfficeTime();
-  const [selection, setSelection] = useState({
-    date: initialDate ?? today,
-    range: initialRange,
-    isChosen: Boolean(initialRange),
-  });
+  const hasEnded = storedSelection.range?.end <= now;
+  const selection = hasEnded ? { date: today, range: null, isChosen: false } : storedSelection;
 
   const fixedRange = selection.range && clampRange(selection.range, now);
-  const date = fixedRange ? getLocalDate(fixedRange.start, timezone) : selection.date;
+  const defaultDate = selection.date > today ? selection.date : today;
+  const date = fixedRange ? getLocalDate(fixedRange.start, timezone) : defaultDate;
   const options = { type: resource.type, date, now, timezone };
+  const suggestRange = (intervals) =>
+    selection.preferredRange
+      ? getNextFreeRange(selection.preferredRange, { ...options, busy: intervals })
+      : getDefaultRange({ ...options, busy: intervals });
 
   // A range that crosses midnight depends on the next day's bookings too.
   const day = useResourceDay(resource, date);
-  const { end } = fixedRange ?? getDefaultRange({ ...options, busy: day.busy });
+  const { end } = fixedRange ?? suggestRange(day.busy);
   const lastDay = useResourceDay(resource, getLocalDate(end - 1, timezone));
   const busy = day.busy && [
     ...day.busy,
@@ -32,8 +38,10 @@ export function useRangeSelection(resource, { initialDate, initialRange }) {
   ];
 
   const isLoading = day.query.isPending || lastDay.query.isPending;
-  const range = fixedRange ?? getDefaultRange({ ...options, busy });
-  if (!fixedRange && !isLoading) setSelection({ ...selection, range });
+  const range = fixedRange ?? suggestRange(busy);
+  useEffect(() => {
+    if (!fixedRange && !isLoading) setSelection({ ...selection, range });
+  });
 
   const selectRange = (newRange) => setSelection({ date, range: newRange, isChosen: true });
 

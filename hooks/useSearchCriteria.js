@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { getDefaultRange } from '../utils/bookings/defaultRange';
-import { getInstant, getLocalDate, getLocalTime } from '../utils/time';
+import { getSearchRange } from '../utils/bookings/defaultRange';
+import { floorToStep, getLocalDate, getLocalTime } from '../utils/time';
 import { useNow, useOfficeTime } from './useClock';
 
 /**
@@ -13,25 +13,35 @@ export function useSearchCriteria(initialType) {
   const [inputs, setInputs] = useState({ type: initialType, minCapacity: 1 });
   const updateInputs = (changes) => setInputs((previous) => ({ ...previous, ...changes }));
 
-  const { type, startTime, duration, minCapacity, mood, equipmentType } = inputs;
-  const date = inputs.date > today ? inputs.date : today;
-  const earliestStart = startTime && getInstant(date, startTime, timezone);
+  const { type, date, startTime, duration, minCapacity, mood, equipmentType } = inputs;
+  const range = getSearchRange({ type, date, startTime, duration, now, timezone });
   const filtersByType = {
     desk: { mood },
     room: { mood, minCapacity },
     equipment: { equipmentType, includeBusy: true },
   };
 
+  function selectStart(start) {
+    const validStart = Math.max(start, floorToStep(now));
+    updateInputs({
+      date: getLocalDate(validStart, timezone),
+      startTime: getLocalTime(validStart, timezone),
+    });
+  }
+
+  function selectDuration(newDuration) {
+    // The duration counts from the start that is shown, which is later than a passed `startTime`.
+    if (startTime) selectStart(range.start);
+    updateInputs({ duration: newDuration });
+  }
+
   return {
     ...inputs,
-    date,
-    range: getDefaultRange({ type, date, now, timezone, earliestStart, duration }),
+    date: date > today ? date : today,
+    range,
     filters: { type, ...filtersByType[type] },
     updateInputs,
-    selectStart: (start) =>
-      updateInputs({
-        date: getLocalDate(start, timezone),
-        startTime: getLocalTime(start, timezone),
-      }),
+    selectStart,
+    selectDuration,
   };
 }

@@ -1,4 +1,7 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { getLocalDate } from '../utils/time';
+import { useOfficeTime } from './useClock';
 
 function chooseView({ resource, overview, request, booking }) {
   if (resource.status === 'outOfService') return 'outOfService';
@@ -10,20 +13,26 @@ function chooseView({ resource, overview, request, booking }) {
 
 /**
  * Which view the Resource sheet shows: the one that fits `overview`, until the member asks for
- * another. `request` is the latest such request, `{view, bookingId?, date?, range?}`.
+ * another. The result includes the state and the actions of `store`, a `createResourceSheetStore`.
  */
-export function useSheetView(resource, overview) {
-  const [request, setRequest] = useState(null);
+export function useSheetView(store, resource, overview) {
+  const { timezone } = useOfficeTime();
+  const state = useStore(store);
+  const { request, resetSelection, showForm } = state;
   const booking = request
     ? overview.ownBookings.find(({ id }) => id === request.bookingId)
     : overview.viewedBooking;
+  const name = chooseView({ resource, overview, request, booking });
+
+  // The form that follows a release starts from the default again.
+  useEffect(() => {
+    if (name === 'booking') resetSelection();
+  }, [name, resetSelection]);
 
   return {
-    name: chooseView({ resource, overview, request, booking }),
-    request,
+    ...state,
+    name,
     booking,
-    showBooking: ({ id }) => setRequest({ view: 'booking', bookingId: id }),
-    showForm: (date) => setRequest({ view: 'form', date }),
-    showAlternatives: (range) => setRequest({ view: 'alternatives', range }),
+    showFormNear: (range) => showForm(getLocalDate(range.start, timezone), range),
   };
 }

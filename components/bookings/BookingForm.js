@@ -14,17 +14,8 @@ import { TimezoneNote } from './TimezoneNote';
  * Day, timeline, times and the Book button. `children` go above the button. A range that overlaps
  * can still be sent: the server decides, and a refusal leads to alternatives.
  */
-export function BookingForm({
-  resource,
-  initialDate,
-  initialRange,
-  flow,
-  children,
-  ownBookings,
-  onShowBooking,
-  onShowAlternatives,
-}) {
-  const selection = useRangeSelection(resource, { initialDate, initialRange });
+export function BookingForm({ resource, ownBookings, view, flow, children }) {
+  const selection = useRangeSelection(resource, view.selection, view.setSelection);
   const formatBookLabel = useBookLabel();
   const isOnline = useIsOnline();
   const { date, range, busy, isDefaultPending } = selection;
@@ -47,8 +38,8 @@ export function BookingForm({
           selection={selection}
           type={resource.type}
           ownBookings={ownBookings}
-          onShowBooking={onShowBooking}
-          onShowAlternatives={onShowAlternatives}
+          onShowBooking={view.showBooking}
+          onShowAlternatives={view.showAlternatives}
         />
       )}
       <SheetAction>

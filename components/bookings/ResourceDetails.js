@@ -1,22 +1,19 @@
 import { useContext, useEffect } from 'react';
 import { SheetContext } from '../../context/SheetContext';
 import { useBookingFlow } from '../../hooks/useBookingFlow';
-import { useOfficeTime } from '../../hooks/useClock';
 import { useResourceOverview } from '../../hooks/useResourceOverview';
 import { useSheetView } from '../../hooks/useSheetView';
 import { useShowBooking } from '../../hooks/useShowBooking';
-import { getLocalDate } from '../../utils/time';
 import { ResourceFaultActions } from '../faults/ResourceFaultActions';
 import { Conflict } from './Conflict';
 import { ResourceHeader } from './ResourceHeader';
 import { RESOURCE_VIEWS } from './ResourceViews';
 
 /** The content of the Resource sheet: header, one of `RESOURCE_VIEWS`, and the fault actions. */
-export function ResourceDetails({ resource, range }) {
-  const { timezone } = useOfficeTime();
+export function ResourceDetails({ resource, range, store }) {
   const showBookingOnMap = useShowBooking();
   const overview = useResourceOverview(resource, range);
-  const view = useSheetView(resource, overview);
+  const view = useSheetView(store, resource, overview);
   const flow = useBookingFlow({
     onBooked: (booking) =>
       booking.resourceId === resource.id ? view.showBooking(booking) : showBookingOnMap(booking),
@@ -28,7 +25,7 @@ export function ResourceDetails({ resource, range }) {
   }, [scrollToTop, view.name, flow.conflict]);
 
   function chooseOtherTime() {
-    view.showForm(getLocalDate(flow.conflict.range.start, timezone));
+    view.showFormNear(flow.conflict.range);
     flow.dismissConflict();
   }
 

@@ -1,6 +1,9 @@
+import { useEffect, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFloor, useFloorResources } from '../../hooks/useFloors';
 import { useTranslation } from '../../hooks/useTranslation';
+import { createResourceSheetStore } from '../../stores/createResourceSheetStore';
+import { useMapStore } from '../../stores/mapStore';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { SkeletonList } from '../Skeleton';
@@ -21,14 +24,16 @@ function locateResource(resource, floor) {
 }
 
 /** Reads the resource from the floor's data, which the Map has loaded and keeps offline. */
-function ResourceLoader({ floorId, resourceId, range }) {
+function ResourceLoader({ floorId, resourceId, range, store }) {
   const { t, formatError } = useTranslation();
   const floorQuery = useFloor(floorId);
   const resourcesQuery = useFloorResources(floorId);
   const floor = floorQuery.data;
   const resource = resourcesQuery.data?.find(({ id }) => id === resourceId);
   if (floor && resource) {
-    return <ResourceDetails resource={locateResource(resource, floor)} range={range} />;
+    return (
+      <ResourceDetails resource={locateResource(resource, floor)} range={range} store={store} />
+    );
   }
 
   const queries = [floorQuery, resourcesQuery];
@@ -40,9 +45,20 @@ function ResourceLoader({ floorId, resourceId, range }) {
   return <Notice tone="danger" message={formatError(failedQuery.error)} action={action} />;
 }
 
+/** Returns a new store for each `resourceId` and `range`, and resets it when the Map is centred. */
+function useSheetStore(resourceId, range) {
+  const focus = useMapStore((state) => state.focus);
+  const store = useMemo(() => resourceId && createResourceSheetStore(range), [resourceId, range]);
+  useEffect(() => {
+    if (focus) store?.setState(store.getInitialState());
+  }, [store, focus]);
+  return store;
+}
+
 /** The sheet of the resource selected on the Map. `range` is the viewed range, or null for now. */
 export function ResourceSheet({ floorId, resourceId, range, onClose, onHeightChange }) {
   const { height } = useWindowDimensions();
+  const store = useSheetStore(resourceId, range);
   return (
     <Sheet
       isOpen={Boolean(resourceId)}
@@ -56,6 +72,7 @@ export function ResourceSheet({ floorId, resourceId, range, onClose, onHeightCha
         floorId={floorId}
         resourceId={resourceId}
         range={range}
+        store={store}
       />
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeError } from '../../dev/server.fake';
 import { useClockStore } from '../../stores/clockStore';
 import { useMapStore } from '../../stores/mapStore';
-import { createOffice, desk, otherDesk, room } from '../../test/bookingOffice';
+import { createOffice, desk, getBerlinRange, otherDesk, room } from '../../test/bookingOffice';
 import { TOMORROW, getBerlinTime } from '../../test/fixtures';
 import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
@@ -10,10 +10,15 @@ import { parseInstant, parseRange } from '../../utils/time';
 
 const findButton = (name) => screen.findByRole('button', { name, busy: false });
 
-async function openSheet(server, resource) {
+async function openSheet(server, resource, range) {
   await renderApp({ server });
   await screen.findByRole('button', { name: /\d+ free · Change floor/ });
-  await act(() => useMapStore.getState().focusResource(resource, { shouldOpenSheet: true }));
+  await act(() => useMapStore.getState().focusResource(resource, { shouldOpenSheet: true, range }));
+}
+
+function setServerTime(server, time, date) {
+  server.now = getBerlinTime(time, date);
+  act(() => useClockStore.getState().synchroniseClock(parseInstant(server.now)));
 }
 
 test("booking from now leaves the start to the server's clock and checks in", async () => {
@@ -61,10 +66,53 @@ test('a start that passes while the sheet is open becomes now, and the end stays
   await openSheet(server, room);
   await findButton('Book 09:00 – 10:00');
 
-  server.now = getBerlinTime('09:20');
-  act(() => useClockStore.getState().synchroniseClock(parseInstant(server.now)));
+  setServerTime(server, '09:20');
 
   expect(await findButton('Book till 10:00 and check in')).toBeEnabled();
+});
+
+test('a sheet that was left open overnight offers the default again', async () => {
+  const { server } = createOffice({ time: '16:30' });
+  await openSheet(server, desk);
+  await findButton('Book till 17:30 and check in');
+
+  setServerTime(server, '08:50', TOMORROW);
+
+  expect(await findButton('Book till 17:00 and check in')).toBeEnabled();
+});
+
+test('a chosen range is kept while another screen covers the sheet', async () => {
+  await openSheet(createOffice().server, room);
+  fireEvent.press(await screen.findByRole('radio', { name: 'Tomorrow' }));
+  await findButton('Book tomorrow, 09:00 – 10:00');
+  fireEvent.press(screen.getByRole('radio', { name: '30 min' }));
+
+  await pressButton('Report fault');
+  await pressButton('Back');
+
+  expect(await findButton('Book tomorrow, 09:00 – 09:30')).toBeEnabled();
+});
+
+test('another resource opens with its own default range', async () => {
+  await openSheet(createOffice().server, room);
+  await findButton('Book till 09:00 and check in');
+
+  await act(() => useMapStore.getState().selectResource(desk.id));
+
+  expect(await findButton('Book till 17:00 and check in')).toBeEnabled();
+});
+
+test('another time after "Just taken" is the next free one of the same duration', async () => {
+  const { server, addOtherBooking } = createOffice();
+  await openSheet(server, room, getBerlinRange('15:00', '15:30'));
+  await findButton('Book 15:00 – 15:30');
+  addOtherBooking(room, '15:00', '15:30');
+  await pressButton('Book 15:00 – 15:30');
+  await screen.findByText('Just taken');
+
+  await pressButton('Choose another time');
+
+  expect(await findButton('Book 15:30 – 16:00')).toBeEnabled();
 });
 
 test('Retry after an unanswered request reuses the idempotency key', async () => {

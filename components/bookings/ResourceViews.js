@@ -45,20 +45,11 @@ function OtherTimes({ resource, range, overview, view }) {
   );
 }
 
-function FormView({ resource, range, overview, view, flow }) {
+function FormView({ resource, overview, view, flow }) {
   const { colleague } = overview;
-  const initialDate = view.request?.date;
   return (
     <>
-      <BookingForm
-        resource={resource}
-        initialDate={initialDate}
-        initialRange={initialDate ? null : range}
-        ownBookings={overview.ownBookings}
-        flow={flow}
-        onShowBooking={view.showBooking}
-        onShowAlternatives={view.showAlternatives}
-      >
+      <BookingForm resource={resource} ownBookings={overview.ownBookings} view={view} flow={flow}>
         <ResourceFaults resource={resource} faults={overview.faults} />
       </BookingForm>
       {colleague && (
@@ -100,9 +91,8 @@ function ColleagueView({ resource, range, overview, view }) {
 
 function AlternativesView({ resource, view, flow }) {
   const { t } = useTranslation();
-  const { timezone } = useOfficeTime();
   const { range } = view.request;
-  const showForm = () => view.showForm(getLocalDate(range.start, timezone));
+  const showForm = () => view.showFormNear(view.selection.range ?? range);
   return (
     <>
       <AlternativeList resource={resource} range={range} flow={flow} />

@@ -83,7 +83,7 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
           presets={DURATION_PRESETS}
           limits={DURATION_LIMITS}
           formatValue={formatDuration}
-          onChange={(duration) => updateInputs({ duration })}
+          onChange={criteria.selectDuration}
         />
         {type === 'room' && (
           <NumberChip

@@ -50,7 +50,7 @@ export function SpaceSearch({ criteria, floor, children }) {
 
   function renderResult({ item: result, index }) {
     const { resource } = result;
-    const isDefaultRange = range.start <= now && !criteria.duration;
+    const isDefaultRange = range.start <= now && !criteria.startTime && !criteria.duration;
     const mapOptions = { shouldOpenSheet: true, range: isDefaultRange ? null : range };
     return (
       <SearchResultCard

@@ -54,6 +54,33 @@ export function getDefaultRange({ type, date, now, timezone, busy = [], earliest
   return freeStart === null ? range : shortenToGap(range, busy);
 }
 
+/**
+ * Returns the first free range from the start of `range`; `options` are those of `getDefaultRange`.
+ * A desk keeps an end that is still ahead; all else its duration.
+ */
+export function getNextFreeRange(range, options) {
+  const { start } = getDefaultRange({ ...options, earliestStart: range.start });
+  const deskDuration = range.end > start ? range.end - start : undefined;
+  const duration = options.type === 'desk' ? deskDuration : range.end - range.start;
+  return getDefaultRange({ ...options, earliestStart: start, duration });
+}
+
+/**
+ * Returns the range of a search. `date`, `startTime` and `duration` are undefined until chosen. A
+ * chosen start that passes becomes now, and the end stays while it is ahead.
+ */
+export function getSearchRange({ type, date, startTime, duration, now, timezone }) {
+  if (startTime) {
+    const start = getInstant(date, startTime, timezone);
+    const end = start + (duration ?? getDefaultDuration(type, start, timezone));
+    if (end > now) return clampRange({ start, end }, now);
+  }
+  const today = getLocalDate(now, timezone);
+  const validDate = date > today ? date : today;
+  const earliestStart = startTime && getInstant(validDate, startTime, timezone);
+  return getDefaultRange({ type, date: validDate, now, timezone, earliestStart, duration });
+}
+
 /** Moves the start of `range`. A desk keeps an end that is still ahead; all else its duration. */
 export function changeRangeStart({ type, range, start, now }) {
   const validStart = floorToStep(Math.max(start, now));

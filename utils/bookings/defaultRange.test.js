@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { getBerlinRange } from '../../test/bookingOffice';
 import { TODAY, TOMORROW, createBooking, getBerlinTime } from '../../test/fixtures';
 import { HOUR, MINUTE, STEP, floorToStep, hasOverlap, parseInstant } from '../time';
-import { changeRangeStart, getDefaultRange, getRepeatRange } from './defaultRange';
+import {
+  changeRangeStart,
+  getDefaultRange,
+  getNextFreeRange,
+  getRepeatRange,
+  getSearchRange,
+} from './defaultRange';
 
 const timezone = 'Europe/Berlin';
 const getTime = (time, date) => parseInstant(getBerlinTime(time, date));
@@ -134,5 +140,42 @@ describe('getRepeatRange', () => {
     expect(repeatAtNoon(createPastBooking('14:00', '15:00', '2027-01-20'))).toEqual(
       getBerlinRange('14:00', '15:00', '2027-01-20'),
     );
+  });
+});
+
+describe('getNextFreeRange', () => {
+  test.each([
+    ['room', ['15:00', '15:30'], ['15:00', '16:00'], ['16:00', '16:30']],
+    ['desk', ['09:00', '13:00'], ['09:00', '11:00'], ['11:00', '13:00']],
+    ['desk', ['09:00', '12:00'], ['09:00', '13:00'], ['13:00', '17:00']],
+  ])('a %s for %j that is busy %j is offered for %j', (type, times, busyTimes, expectedTimes) => {
+    const busy = [getBerlinRange(...busyTimes)];
+    const options = { type, date: TODAY, now: getTime('08:00'), timezone, busy };
+    expect(getNextFreeRange(getBerlinRange(...times), options)).toEqual(
+      getBerlinRange(...expectedTimes),
+    );
+  });
+});
+
+describe('getSearchRange', () => {
+  const getRoomRange = (startTime, now) =>
+    getSearchRange({ type: 'room', date: TODAY, startTime, now, timezone });
+
+  test.each([
+    ['09:50', '10:00', '11:00'],
+    ['10:16', '10:15', '11:00'],
+    ['11:20', '11:15', '12:15'],
+  ])('at %s, a chosen hour from 10:00 is searched from %s to %s', (time, startTime, endTime) => {
+    expect(getRoomRange('10:00', getTime(time))).toEqual(getBerlinRange(startTime, endTime));
+  });
+
+  test('a chosen range keeps its end after midnight', () => {
+    expect(getRoomRange('23:30', getTime('00:10', TOMORROW))).toEqual(
+      getBerlinRange('00:00', '00:30', TOMORROW),
+    );
+  });
+
+  test('without a chosen start, the range follows the clock', () => {
+    expect(getRoomRange(undefined, getTime('10:16'))).toEqual(getBerlinRange('10:15', '11:15'));
   });
 });
