@@ -1,13 +1,16 @@
 import { getServerTime } from '../stores/clockStore';
-import { parseRange } from '../utils/time';
+import { parseInstant, parseRange } from '../utils/time';
 import { useCentreOnResource } from './useCentreOnResource';
 
-/** Returns a function that opens the Map at the time of a booking, with its resource's sheet. */
+/**
+ * Returns a function that opens the Map with the sheet of a booking's resource: at the time of the
+ * booking, or at "now" once its check-in window has opened.
+ */
 export function useShowBooking() {
   const centreOnResource = useCentreOnResource();
   return function showBooking(booking) {
-    const range = parseRange(booking);
-    const isRunning = range.start <= getServerTime();
-    centreOnResource(booking.resource, { shouldOpenSheet: true, range: isRunning ? null : range });
+    const hasWindowOpened = parseInstant(booking.checkInWindowStart) <= getServerTime();
+    const range = hasWindowOpened ? null : parseRange(booking);
+    centreOnResource(booking.resource, { shouldOpenSheet: true, range });
   };
 }

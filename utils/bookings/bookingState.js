@@ -38,7 +38,12 @@ export function findViewedBooking({ bookings, resource, range, now, timezone }) 
       ? hasOverlap(parseRange(booking), range)
       : now >= parseInstant(booking.checkInWindowStart) ||
         (resource.type === 'desk' && isToday(booking));
-  return bookings.find(isViewed) ?? (resource.status === 'outOfService' ? bookings[0] : undefined);
+  const viewedBookings = bookings.filter(isViewed);
+  return (
+    viewedBookings.find((booking) => canCheckIn(booking, now)) ??
+    viewedBookings[0] ??
+    (resource.status === 'outOfService' ? bookings[0] : undefined)
+  );
 }
 
 /**

@@ -59,6 +59,17 @@ describe('findViewedBooking', () => {
     expect(findAt('08:45', room)).toBe(booking);
   });
 
+  test('prefers a booking that needs its check-in to the running one before it', () => {
+    const runningBooking = createBooking({
+      id: 'booking-0',
+      state: 'checkedIn',
+      start: getBerlinTime('08:00'),
+      end: getBerlinTime('09:00'),
+    });
+    const options = { resource: room, range: null, now: getTime('08:50'), timezone };
+    expect(findViewedBooking({ ...options, bookings: [runningBooking, booking] })).toBe(booking);
+  });
+
   test('ignores a booking outside the viewed range', () => {
     expect(findAt('09:00', desk, getBerlinRange('09:00', '17:00', TOMORROW))).toBeUndefined();
   });
