@@ -1,13 +1,13 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { getServerTime, useClockStore } from '../stores/clockStore';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import {
   createPushMessage,
   isObsolete,
+  listMissedNotifications,
   listScheduledMessages,
 } from '../utils/notificationMessages';
-import { DAY, parseInstant } from '../utils/time';
 import { useAccount } from './useAccount';
 import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
@@ -15,10 +15,6 @@ import { useNotifications } from './useNotifications';
 import { usePushPermission, useRegisterDevice } from './useNotificationSettings';
 import { useTranslation } from './useTranslation';
 import { useBookingsOfAllOrganisations } from './useUpcomingBookings';
-
-// Older or further missed notifications are only listed on the Notifications screen.
-const MAX_MISSED_AGE = 7 * DAY;
-const MAX_MISSED_COUNT = 3;
 
 function useIsPushAllowed() {
   const isEnabled = usePreferencesStore((state) => state.areNotificationsEnabled);
@@ -95,14 +91,16 @@ export function useShowNotification() {
 /** Shows the latest unread notifications that arrived while the app was closed. */
 export function useMissedNotifications() {
   const showNotification = useShowNotification();
+  const isAllowed = useIsPushAllowed();
   const notifications = useNotifications().data?.items;
+  const lastHandledIdRef = useRef(null);
 
+  // Each notification is handled once, so that reading one does not show an older one.
   useEffect(() => {
-    const earliestTime = getServerTime() - MAX_MISSED_AGE;
-    notifications
-      ?.slice(0, MAX_MISSED_COUNT)
-      .filter(({ readAt, createdAt }) => !readAt && parseInstant(createdAt) > earliestTime)
-      .reverse()
-      .forEach(showNotification);
-  }, [notifications, showNotification]);
+    if (!isAllowed || !notifications) return;
+    const index = notifications.findIndex(({ id }) => id === lastHandledIdRef.current);
+    const newNotifications = index === -1 ? notifications : notifications.slice(0, index);
+    lastHandledIdRef.current = notifications[0]?.id;
+    listMissedNotifications(newNotifications, getServerTime()).forEach(showNotification);
+  }, [isAllowed, notifications, showNotification]);
 }

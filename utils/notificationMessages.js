@@ -1,9 +1,12 @@
-import { getLocalTime, parseInstant } from './time';
+import { DAY, getLocalTime, parseInstant } from './time';
 
 /** @typedef {import('../api/client').Schemas['Notification']} Notification */
 
 // iOS keeps 64 waiting notifications per app.
 const MAX_SCHEDULED_COUNT = 60;
+// Older or further missed notifications are only listed on the Notifications screen.
+const MAX_MISSED_AGE = 7 * DAY;
+const MAX_MISSED_COUNT = 3;
 
 const getReminderId = (bookingId) => `reminder-${bookingId}`;
 
@@ -36,6 +39,15 @@ export function createPushMessage(notification, textOptions) {
 /** A reminder is obsolete once its booking has started. */
 export function isObsolete({ kind, values }, now) {
   return kind === 'bookingReminder' && parseInstant(values.start) <= now;
+}
+
+/** Returns those of `notifications` (newest first) to show on opening the app, oldest first. */
+export function listMissedNotifications(notifications, now) {
+  return notifications
+    .filter(({ readAt, createdAt }) => !readAt && parseInstant(createdAt) > now - MAX_MISSED_AGE)
+    .filter((notification) => !isObsolete(notification, now))
+    .slice(0, MAX_MISSED_COUNT)
+    .reverse();
 }
 
 function listBookingMessages(booking, textOptions) {

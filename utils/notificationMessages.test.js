@@ -1,6 +1,11 @@
 import { getTranslator } from '../locales';
 import { NOW, createBooking, getBerlinTime } from '../test/fixtures';
-import { createPushMessage, isObsolete, listScheduledMessages } from './notificationMessages';
+import {
+  createPushMessage,
+  isObsolete,
+  listMissedNotifications,
+  listScheduledMessages,
+} from './notificationMessages';
 import { DAY } from './time';
 
 const { t } = getTranslator('en');
@@ -77,5 +82,27 @@ test("a fault's notification names the new status and carries the fault", () => 
     id: 'notification-2',
     body: 'Your report on Printer 4A is resolved',
     payload: { faultId: 'fault-1', resourceId: 'printer-1' },
+  });
+});
+
+describe('listMissedNotifications', () => {
+  const now = Date.parse(getBerlinTime('10:00'));
+  const removal = { ...REMINDER, kind: 'resourceDeleted', createdAt: NOW, readAt: null };
+
+  test.each([
+    ['obsolete reminders', { kind: 'bookingReminder' }],
+    ['read notifications', { readAt: NOW }],
+  ])('%s do not hide an older unread one', (_, fields) => {
+    const newerNotifications = Array(3).fill({ ...removal, ...fields });
+    expect(listMissedNotifications([...newerNotifications, removal], now)).toEqual([removal]);
+  });
+
+  test('returns the latest three, oldest first', () => {
+    const notifications = [4, 3, 2, 1].map((id) => ({ ...removal, id }));
+    expect(listMissedNotifications(notifications, now).map(({ id }) => id)).toEqual([2, 3, 4]);
+  });
+
+  test('skips a notification that is older than seven days', () => {
+    expect(listMissedNotifications([removal], now + 7 * DAY)).toEqual([]);
   });
 });
