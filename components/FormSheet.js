@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { confirmDiscard } from '../hooks/useDiscardGuard';
+import { confirmDiscard, useTrackUnsavedInput } from '../hooks/useDiscardGuard';
 import { useTranslation } from '../hooks/useTranslation';
 import { Sheet } from './Sheet';
 
@@ -24,6 +24,7 @@ export function FormSheet({ title, initialValues, onOpened, onClose, children })
   const { t } = useTranslation();
   const [changedValues, setChangedValues] = useState(null);
   const [isOpen, setIsOpen] = useState(true);
+  useTrackUnsavedInput(changedValues !== null);
 
   async function handleClose() {
     setIsOpen(false);

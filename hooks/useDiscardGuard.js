@@ -1,7 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { requestConfirmation } from '../stores/overlayStore';
+import { changeUnsavedFormCount } from '../stores/unsavedInputStore';
 import { useTranslation } from './useTranslation';
 
 /** Asks whether to drop unsaved input, and resolves with true if so. */
@@ -16,6 +17,15 @@ export function confirmDiscard(t) {
   });
 }
 
+/** Makes a switch of the organisation, which unmounts every screen, ask first while `hasChanges`. */
+export function useTrackUnsavedInput(hasChanges) {
+  useEffect(() => {
+    if (!hasChanges) return undefined;
+    changeUnsavedFormCount(1);
+    return () => changeUnsavedFormCount(-1);
+  }, [hasChanges]);
+}
+
 /**
  * Asks before the screen closes while `hasChanges`. Call the returned function after a successful
  * save, before navigating, to skip the question.
@@ -24,6 +34,7 @@ export function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isSaved = useRef(false);
+  useTrackUnsavedInput(hasChanges);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave = isSaved.current || (await confirmDiscard(t));

@@ -24,3 +24,22 @@ export function useMarkNotificationsRead() {
     onSuccess: () => queryClient.invalidateQueries({ queryKey: ['notifications'] }),
   });
 }
+
+/**
+ * Returns a function that marks the notifications about a payload's booking or fault as read. A
+ * payload has no notification id, so they are looked up among the latest ones.
+ */
+export function useMarkPayloadRead() {
+  const api = useApi();
+  const markRead = useMarkNotificationsRead();
+  return useMutation({
+    async mutationFn({ bookingId, faultId }) {
+      const { items } = await api.get('/notifications');
+      const ids = items
+        .filter((item) => (faultId ? item.faultId === faultId : item.bookingId === bookingId))
+        .filter(({ readAt }) => !readAt)
+        .map(({ id }) => id);
+      if (ids.length > 0) await markRead.mutateAsync(ids);
+    },
+  }).mutate;
+}

@@ -61,11 +61,3 @@ export function useEndSession() {
     await Promise.all([tokenStorage.clearToken(), clearOfficeData()]);
   }, [tokenStorage, clearOfficeData]);
 }
-
-/** Returns a function that opens the app in the organisation `orgId`. */
-export function useSwitchOrganisation() {
-  return useCallback((orgId) => {
-    resetScreenState();
-    useSessionStore.getState().selectOrganisation(orgId);
-  }, []);
-}

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { NotificationProgress } from '../components/notifications/NotificationProgress';
 import { OverlayHost } from '../components/OverlayHost';
 import { useAccountQuery } from '../hooks/useAccount';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
@@ -35,6 +36,7 @@ function MemberNavigation({ linking }) {
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <OverlayHost>
         <MemberNavigator />
+        <NotificationProgress />
       </OverlayHost>
       <BackgroundTasks />
     </NavigationContainer>

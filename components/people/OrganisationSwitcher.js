@@ -1,7 +1,7 @@
 import Building from 'lucide-react-native/icons/building-2';
 import { useState } from 'react';
 import { useAccount, useMembership } from '../../hooks/useAccount';
-import { useSwitchOrganisation } from '../../hooks/useSession';
+import { useSwitchOrganisation } from '../../hooks/useSwitchOrganisation';
 import { useTranslation } from '../../hooks/useTranslation';
 import { OptionSheet } from '../OptionSheet';
 import { RowCard } from '../RowCard';
