@@ -7,6 +7,7 @@ import { useAccountQuery } from '../hooks/useAccount';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
+import { useOrphanedReports } from '../hooks/useOrphanedReports';
 import {
   useMissedNotifications,
   usePushRegistration,
@@ -27,6 +28,7 @@ function BackgroundTasks() {
   useMissedNotifications();
   useNotificationTaps();
   useReportSender();
+  useOrphanedReports();
   return null;
 }
 

@@ -8,7 +8,7 @@ import {
   createQueuedReport,
   PRINTER,
 } from '../test/faultFixtures';
-import { createResource } from '../test/fixtures';
+import { createMembership, createResource } from '../test/fixtures';
 import { pressButton } from '../test/pressButton';
 import { createServer, renderApp } from '../test/renderApp';
 
@@ -164,6 +164,30 @@ describe('My reports', () => {
     await openMyReports([createQueuedReport()]);
 
     expect(await screen.findByText(/no longer exists. Choose another one/)).toBeOnTheScreen();
+  });
+
+  test("View opens a refused report in the report's organisation", async () => {
+    server.memberships.push(createMembership({ id: 'membership-2', orgId: 'org-2' }));
+    refuseReports(404, 'not_found');
+    await openMyReports([createQueuedReport({ orgId: 'org-2' })], 'bookings');
+
+    await pressButton('View');
+
+    expect(await screen.findByTestId('queued-report')).toHaveTextContent(/Tray 2 jams/);
+  });
+
+  test.each([
+    ['one of several memberships', [createMembership()]],
+    ['the last membership', []],
+  ])('after losing %s, its report is discarded after a question', async (_, memberships) => {
+    server.memberships = memberships;
+    refuseReports(403, 'no_membership');
+    await openMyReports([createQueuedReport({ orgId: 'org-2' })]);
+    await screen.findByText(/report on Printer 4A can't be sent/);
+
+    await pressButton('Discard');
+
+    expect(getQueuedReports()).toEqual([]);
   });
 
   test('a refused report can be edited and sent again', async () => {

@@ -19,6 +19,9 @@ export const useReportQueueStore = createPersistedStore(
     /** @type {QueuedReport[]} */
     reports: [],
     sendingIds: [],
+    /** The organisation whose My reports opens as soon as its screens are mounted. */
+    requestedOrgId: null,
+    setRequestedOrgId: (requestedOrgId) => set({ requestedOrgId }),
     putReport: (report) =>
       set(({ reports }) => ({
         reports: [...reports.filter(({ id }) => id !== report.id), report].sort(

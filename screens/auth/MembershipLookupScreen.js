@@ -12,6 +12,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { useAccount, useAccountQuery } from '../../hooks/useAccount';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
+import { useOrphanedReports } from '../../hooks/useOrphanedReports';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../stores/overlayStore';
@@ -23,6 +24,7 @@ function InvitationRequired({ email, accountQuery }) {
   const showError = useErrorToast();
   const { refetch, isFetching } = accountQuery;
   const isAppActive = useIsAppActive();
+  useOrphanedReports();
 
   // The user typically returns from the invitation e-mail.
   useEffect(() => {
