@@ -86,7 +86,7 @@ test('Add to calendar is hidden once access is denied', async () => {
 
   await pressButton('Add to calendar');
 
-  await waitFor(() => expect(screen.queryByText('Add to calendar')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Add to calendar')).not.toBeOnTheScreen());
 });
 
 test('Book again opens the sheet at the same time on the next day that works', async () => {
