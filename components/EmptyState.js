@@ -1,11 +1,9 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { colors } from '../styles/colors';
-import { spacing } from '../styles/spacing';
+import { SHORT_SCREEN_HEIGHT, spacing } from '../styles/spacing';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Illustration } from './Illustration';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 /** An illustration, a message and the next step. `action` holds a `Button`'s props. */
 export function EmptyState({ icon, title, message, action, isCompact = false, children }) {

@@ -6,14 +6,14 @@ import { SheetContext } from '../context/SheetContext';
 import { colors } from '../styles/colors';
 import { spacing } from '../styles/spacing';
 
-const SHORT_SCREEN_HEIGHT = 780;
+const MIN_HEIGHT_FOR_INLINE_ACTION = 780;
 
 /** A sheet's main button. On a short screen or with large text it stays at the sheet's bottom. */
 export function SheetAction({ children }) {
   const { footerName } = useContext(SheetContext);
   const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  if (height / fontScale >= SHORT_SCREEN_HEIGHT) return children;
+  if (height / fontScale >= MIN_HEIGHT_FOR_INLINE_ACTION) return children;
 
   return (
     <Portal hostName={footerName}>

@@ -1,22 +1,18 @@
 import { PanicButton } from '../components/bookings/PanicButton';
 import { SpaceSearch } from '../components/bookings/SpaceSearch';
+import { createTypeOptions } from '../components/resourceTypeOptions';
 import { Screen } from '../components/Screen';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useOrganisation } from '../hooks/useAccount';
 import { useCurrentFloor } from '../hooks/useCurrentFloor';
 import { useSearchCriteria } from '../hooks/useSearchCriteria';
 import { useTranslation } from '../hooks/useTranslation';
-import { RESOURCE_TYPES } from '../utils/resourceLabels';
 
 export function FindSpaceScreen() {
   const { t } = useTranslation();
   const organisation = useOrganisation();
   const { floor } = useCurrentFloor();
   const criteria = useSearchCriteria('desk');
-  const typeOptions = RESOURCE_TYPES.map((type) => ({
-    value: type,
-    label: t(`resources.type.${type}`),
-  }));
 
   return (
     <Screen
@@ -27,7 +23,7 @@ export function FindSpaceScreen() {
       <SpaceSearch criteria={criteria} floor={floor}>
         <PanicButton floorName={floor?.name} />
         <SegmentedControl
-          options={typeOptions}
+          options={createTypeOptions(t)}
           value={criteria.type}
           onChange={(type) => criteria.updateInputs({ type })}
         />

@@ -37,14 +37,14 @@ export function BookingActions({ booking }) {
   const { checkIn, extend, release } = useBookingActions(booking);
   const { isAvailable: hasCalendar, addToCalendar } = useCalendar();
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
-  const look = { variant: 'text', isCompact: true, style: styles.action };
+  const buttonProps = { variant: 'text', isCompact: true, style: styles.action };
 
   return (
     <View style={styles.actions}>
       {booking.state === 'booked' && <CheckInPrompt booking={booking} buttonProps={checkIn} />}
       <View style={styles.row}>
         <Button
-          {...look}
+          {...buttonProps}
           icon={hasIcons && Timer}
           label={t('bookings.extend.action')}
           aria-label={t('bookings.extend.longAction')}
@@ -52,14 +52,14 @@ export function BookingActions({ booking }) {
         />
         {hasCalendar && (
           <Button
-            {...look}
+            {...buttonProps}
             icon={hasIcons && CalendarPlus}
             label={t('bookings.calendar.action')}
             onPress={() => addToCalendar(booking)}
           />
         )}
         <Button
-          {...look}
+          {...buttonProps}
           icon={hasIcons && LogOut}
           label={t('bookings.release.action')}
           {...release}

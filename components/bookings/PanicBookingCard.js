@@ -31,7 +31,7 @@ function BookedRoom({ booking, onClose }) {
     formatTimezoneNote(booking.end),
   );
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
-  const look = { variant: 'secondary', isCompact: true, style: styles.action };
+  const buttonProps = { variant: 'secondary', isCompact: true, style: styles.action };
   useAnnouncement(joinDetails(title, subtitle));
 
   return (
@@ -52,13 +52,13 @@ function BookedRoom({ booking, onClose }) {
       />
       <View style={styles.actions}>
         <Button
-          {...look}
+          {...buttonProps}
           icon={hasIcons && Timer}
           label={t('bookings.extend.longAction')}
           {...extend}
         />
         <Button
-          {...look}
+          {...buttonProps}
           icon={hasIcons && LogOut}
           label={t('bookings.release.action')}
           {...release}

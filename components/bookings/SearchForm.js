@@ -64,7 +64,7 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
   const { t } = useTranslation();
   const { formatDuration } = useOfficeTime();
   const { type, range, updateInputs } = criteria;
-  const formatCapacity = (count) => t('bookings.search.minCapacity', { count });
+  const formatMinCapacity = (count) => t('bookings.search.minCapacity', { count });
 
   return (
     <>
@@ -93,7 +93,7 @@ export function SearchForm({ criteria, equipmentTypes = [] }) {
             value={criteria.minCapacity}
             presets={CAPACITY_PRESETS}
             limits={CAPACITY_LIMITS}
-            formatValue={formatCapacity}
+            formatValue={formatMinCapacity}
             onChange={(minCapacity) => updateInputs({ minCapacity })}
           />
         )}

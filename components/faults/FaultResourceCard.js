@@ -21,7 +21,10 @@ export function FaultResourceCard({ resource, isStaff }) {
 
   const isOutOfService = resource.status === 'outOfService';
   const location = [resource.zoneName, resource.floorName].filter(Boolean).join(', ');
-  const facts = [resource.buildingName, isOutOfService && t('resources.state.outOfService')];
+  const subtitleParts = [
+    resource.buildingName,
+    isOutOfService && t('resources.state.outOfService'),
+  ];
 
   return (
     <Card>
@@ -33,7 +36,7 @@ export function FaultResourceCard({ resource, isStaff }) {
           <IconTile icon={getResourceIcon(resource)} tone={isOutOfService ? 'neutral' : 'accent'} />
         }
         title={location}
-        subtitle={joinDetails(...facts)}
+        subtitle={joinDetails(...subtitleParts)}
       />
       <View style={styles.actions}>
         <Button

@@ -16,14 +16,14 @@ export function ReportSummary({ report, tone, hasChevron }) {
   const { resource, category, description, createdAt } = report;
   // No-break spaces keep a date on one line.
   const age = formatAge(createdAt, now).replaceAll(' ', '\u00A0');
-  const facts = [t(`faults.category.${category}.label`), resource.floorName, age];
+  const subtitleParts = [t(`faults.category.${category}.label`), resource.floorName, age];
 
   return (
     <View style={styles.summary}>
       <ListRow
         leading={<IconTile icon={getResourceIcon(resource)} tone={tone} />}
         title={resource.name}
-        subtitle={joinDetails(...facts)}
+        subtitle={joinDetails(...subtitleParts)}
         hasChevron={hasChevron}
       />
       {description !== '' && (

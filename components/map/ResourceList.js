@@ -9,6 +9,7 @@ import { countFreePins } from '../../utils/map/pinState';
 import { joinDetails } from '../../utils/resourceLabels';
 import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
+import { STATUS_TONES } from '../bookings/StatusBadge';
 import { EmptyState } from '../EmptyState';
 import { IconTile } from '../IconTile';
 import { QueryList } from '../QueryList';
@@ -18,12 +19,6 @@ import { SectionHeader } from '../SectionHeader';
 
 /** Desks come last because there are so many of them. */
 const TYPE_ORDER = ['room', 'equipment', 'desk'];
-const STATE_TONES = {
-  free: 'success',
-  booked: 'danger',
-  outOfService: 'neutral',
-  neutral: 'neutral',
-};
 
 /** Returns each resource's index in natural order, in which "Desk 9" precedes "Desk 10". */
 function rankByName(resources, language) {
@@ -53,7 +48,7 @@ function formatState({ resource, state, isOwn }, t) {
 function PinRow({ pin, zoneName, onPress }) {
   const { t } = useTranslation();
   const { resource, colleague, hasFault } = pin;
-  const tone = pin.isOwn ? 'accent' : STATE_TONES[pin.state];
+  const tone = pin.isOwn ? 'accent' : (STATUS_TONES[pin.state] ?? 'neutral');
   const stateText = formatState(pin, t);
   const subtitle = joinDetails(
     colleague?.displayName,

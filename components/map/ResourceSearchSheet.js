@@ -48,7 +48,7 @@ function SearchResults({ query, onSelect }) {
   );
 }
 
-function SearchForm({ inputRef, onSelect }) {
+function NameSearch({ inputRef, onSelect }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = useResourcesByName(text);
@@ -86,7 +86,7 @@ export function ResourceSearchSheet({ isOpen, onSelect, onClose }) {
       title={t('map.search.title')}
       onClose={onClose}
     >
-      <SearchForm inputRef={inputRef} onSelect={selectResource} />
+      <NameSearch inputRef={inputRef} onSelect={selectResource} />
     </Sheet>
   );
 }

@@ -37,7 +37,7 @@ function ShowOnMapButton({ person }) {
   const centreOnResource = useCentreOnResource();
   const now = useNow();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL;
+  const isFullLabelShown = width / fontScale >= MIN_WIDTH_FOR_FULL_LABEL;
 
   function showOnMap() {
     const { resourceId, floorId } = person.desk;
@@ -50,7 +50,7 @@ function ShowOnMapButton({ person }) {
       variant="secondary"
       isCompact
       icon={MapPin}
-      label={hasRoom ? t('people.showOnMap') : t('people.showOnMapShort')}
+      label={isFullLabelShown ? t('people.showOnMap') : t('people.showOnMapShort')}
       aria-label={t('people.showOnMapLabel', { name: getPersonName(person) })}
       onPress={showOnMap}
       style={styles.mapButton}

@@ -4,8 +4,8 @@ import { useTranslation } from '../../../hooks/useTranslation';
 import { colors } from '../../../styles/colors';
 import { radii, spacing } from '../../../styles/spacing';
 import { OptionTiles } from '../../OptionTiles';
+import { createTypeOptions } from '../../resourceTypeOptions';
 import { ResourceControls } from './ResourceControls';
-import { createTypeOptions } from './ResourceForm';
 import { RowControls } from './RowControls';
 import { ZoneControls } from './ZoneControls';
 

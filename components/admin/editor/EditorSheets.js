@@ -6,7 +6,7 @@ import { FormSheet } from '../../FormSheet';
 import { NameSheet } from '../NameSheet';
 import { ResourceForm } from './ResourceForm';
 
-function ResourceSheet({ title, fields, isRow, tool }) {
+function ResourceFormSheet({ title, fields, isRow, tool }) {
   return (
     <FormSheet title={title} initialValues={createFormValues(fields)} onClose={tool.closeForm}>
       {(form) => <ResourceForm {...form} isRow={isRow} onSubmit={tool.saveFields} />}
@@ -44,11 +44,11 @@ export function EditorSheets({ editor: { resourceTool, rowTool, zoneTool } }) {
   if (zoneTool.isFormOpen) return <ZoneSheet zoneTool={zoneTool} />;
   if (rowTool.isFormOpen) {
     return (
-      <ResourceSheet title={t('admin.row.edit')} fields={rowTool.fields} isRow tool={rowTool} />
+      <ResourceFormSheet title={t('admin.row.edit')} fields={rowTool.fields} isRow tool={rowTool} />
     );
   }
   if (!resourceTool.isFormOpen) return null;
   const resource = resourceTool.selectedResource;
   const title = t('admin.editor.title', { name: resource.name });
-  return <ResourceSheet title={title} fields={resource} tool={resourceTool} />;
+  return <ResourceFormSheet title={title} fields={resource} tool={resourceTool} />;
 }

@@ -1,7 +1,6 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SHORT_SCREEN_HEIGHT } from '../../../styles/spacing';
 import { Button } from '../../Button';
-
-const SHORT_SCREEN_HEIGHT = 700;
 
 /** A `Button` that shares the width of a `PanelRow`, and is compact on a short screen. */
 export function PanelButton(props) {

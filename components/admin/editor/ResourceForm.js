@@ -9,23 +9,14 @@ import {
   validateFormValues,
 } from '../../../utils/admin/resourceForm';
 import { hasErrors } from '../../../utils/admin/validation';
-import { RESOURCE_TYPES } from '../../../utils/resourceLabels';
 import { Button } from '../../Button';
 import { Notice } from '../../Notice';
-import { TYPE_ICONS } from '../../resourceIcons';
+import { createTypeOptions } from '../../resourceTypeOptions';
 import { SegmentedControl } from '../../SegmentedControl';
 import { SwitchRow } from '../../SwitchRow';
 import { TextField } from '../../TextField';
 import { AttributeField } from './AttributeField';
 import { EquipmentTypeField } from './EquipmentTypeField';
-
-export function createTypeOptions(t) {
-  return RESOURCE_TYPES.map((type) => ({
-    value: type,
-    label: t(`resources.type.${type}`),
-    icon: TYPE_ICONS[type],
-  }));
-}
 
 /** The fields of a resource, or with `isRow` those that the desks of a row share. */
 export function ResourceForm({ values, isRow = false, onChange, onSubmit }) {
