@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FakeError } from '../dev/server.fake';
+import { useClockStore } from '../stores/clockStore';
 import { createOffice, desk, projector, room } from '../test/bookingOffice';
 import { TOMORROW, getBerlinTime } from '../test/fixtures';
 import { pressButton } from '../test/pressButton';
 import { renderApp } from '../test/renderApp';
+import { parseInstant } from '../utils/time';
 
 const path = 'find';
 const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
@@ -35,6 +37,21 @@ test('the search follows day, type, people and mood', async () => {
       end: getBerlinTime('10:00', TOMORROW),
     }),
   );
+});
+
+test('a duration that is chosen after the chosen start has passed counts from now', async () => {
+  const { server } = createOffice({ time: '09:50' });
+  const { services } = await renderApp({ server, path });
+  await pressButton(/^Start time/);
+  const [{ onChange }] = services.dateTimePicker.openDialog.mock.lastCall;
+  act(() => onChange(parseInstant(getBerlinTime('10:00'))));
+  server.now = getBerlinTime('10:16');
+  act(() => useClockStore.getState().synchroniseClock(parseInstant(server.now)));
+
+  await pressButton(/^Duration/);
+  await selectOption('30 min');
+
+  expect(await screen.findByText('2 desks free · 10:15 – 10:45')).toBeOnTheScreen();
 });
 
 test('a result that is taken during the confirmation leads to alternatives', async () => {

@@ -154,6 +154,12 @@ describe('tapping a notification', () => {
     expect(await findSheet()).toBeOnTheScreen();
   });
 
+  test('a tap that starts the app opens the booking', async () => {
+    const pushGateway = createFakePushGateway({ launchPayload: payload });
+    await renderApp({ server, services: { pushGateway } });
+    expect(await findSheet()).toBeOnTheScreen();
+  });
+
   test('a reminder leaves the Map at "now"', async () => {
     resourceResponse.resolve(desk);
     await openAndTap(payload);
@@ -185,7 +191,7 @@ describe('tapping a notification', () => {
     await openAndTap(UNCACHED_PAYLOAD);
     await screen.findByText('Opening…');
 
-    await act(async () => resourceResponse.resolve(desk));
+    resourceResponse.resolve(desk);
 
     expect(await findSheet()).toBeOnTheScreen();
   });
@@ -234,7 +240,7 @@ describe('tapping a notification', () => {
     });
 
     test('"Discard" opens the resource', async () => {
-      await pressButton('Discard');
+      fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
       expect(await findSheet()).toBeOnTheScreen();
     });
   });
