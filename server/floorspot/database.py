@@ -32,7 +32,10 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def format_libpq_url(url: URL) -> str:
-    return url.set(drivername="postgresql").render_as_string(hide_password=False)
+    """SQLAlchemy leaves spaces in credentials and writes "+" in the query; libpq requires %20."""
+    text = url.set(drivername="postgresql").render_as_string(hide_password=False)
+    address, separator, query = text.partition("?")
+    return address.replace(" ", "%20") + separator + query.replace("+", "%20")
 
 
 def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
