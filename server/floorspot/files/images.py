@@ -1,10 +1,11 @@
 """Decoding and re-encoding of uploaded images. These functions block: call them in a thread."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageOps, PngImagePlugin, UnidentifiedImageError
 
 from floorspot.files.errors import CorruptImageError, ImageTooLargeError, UnsupportedImageError
 
@@ -29,6 +30,8 @@ AXIS_SWAPPING_ORIENTATIONS = (5, 6, 7, 8)
 
 # `decode_image` enforces MAX_PIXEL_COUNT, which is above Pillow's own warning threshold.
 Image.MAX_IMAGE_PIXELS = None
+# Diagram editors embed their source in one text chunk, which can exceed the default of 1 MiB.
+PngImagePlugin.MAX_TEXT_CHUNK = PngImagePlugin.MAX_TEXT_MEMORY
 
 
 @dataclass(frozen=True)
@@ -56,11 +59,11 @@ def decode_image(upload: BinaryIO) -> DecodedImage:
         image = _convert_to_resizable_mode(source)
         image.thumbnail((MAX_SIDE_PX, MAX_SIDE_PX), Image.Resampling.HAMMING, reducing_gap=1)
         image = _flatten_on_white(image)
-        orientation = source.getexif().get(ExifTags.Base.Orientation)
     except UnidentifiedImageError as error:
         raise UnsupportedImageError("The file is not a PNG, JPEG or WebP image.") from error
     except (IndexError, OSError, SyntaxError, ValueError) as error:
         raise CorruptImageError(f"The image data cannot be decoded: {error}") from error
+    orientation = _read_orientation(source)
     if orientation in TRANSPOSITIONS_BY_ORIENTATION:
         image = image.transpose(TRANSPOSITIONS_BY_ORIENTATION[orientation])
     if orientation in AXIS_SWAPPING_ORIENTATIONS:
@@ -79,6 +82,14 @@ def encode_image(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=88, subsampling="4:4:4")
     return output.getvalue()
+
+
+def _read_orientation(image: Image.Image) -> int | None:
+    """Return the EXIF orientation, or None if the EXIF block is absent or malformed."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except (SyntaxError, ValueError, struct.error):
+        return None
 
 
 def _convert_to_resizable_mode(image: Image.Image) -> Image.Image:

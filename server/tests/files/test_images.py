@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageColor, ImageDraw, ImageOps
+from PIL import ExifTags, Image, ImageColor, ImageDraw, ImageOps, PngImagePlugin
 
 from floorspot.files import images
 from floorspot.files.errors import CorruptImageError, ImageTooLargeError, UnsupportedImageError
@@ -85,6 +85,22 @@ def test_malformed_exif_tag_does_not_prevent_rotation():
     decoded = images.decode_image(save_image(draw_plan("RGB", 0, 255), "WEBP", exif=malformed_exif))
 
     assert decoded.pixels.size == (20, 40)
+
+
+@pytest.mark.filterwarnings("ignore:Corrupt EXIF data")
+@pytest.mark.parametrize("image_format", ["PNG", "JPEG", "WEBP"])
+@pytest.mark.parametrize("block", [b"garbage!", b"II*\0", b"II*\0\xff\xff\xff\xff"])
+def test_malformed_exif_block_is_ignored(image_format, block):
+    plan = draw_plan("RGB", "black", "white")
+
+    assert_legible(save_image(plan, image_format, exif=b"Exif\0\0" + block, dpi=(72, 72)))
+
+
+def test_png_with_a_large_compressed_text_chunk_is_accepted():
+    chunks = PngImagePlugin.PngInfo()
+    chunks.add_text("mxGraphModel", "a" * 2_000_000, zip=True)
+
+    assert_legible(save_image(draw_plan("RGB", "black", "white"), pnginfo=chunks))
 
 
 def test_metadata_is_removed():
