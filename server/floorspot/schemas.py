@@ -19,6 +19,8 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
+from floorspot.typography import normalize_typography
+
 MAX_NAME_LENGTH = 100
 MAX_DESCRIPTION_LENGTH = 500
 MIN_YEAR = 2000
@@ -75,12 +77,14 @@ def _require_text(text: str) -> str:
 
 def normalize_email(address: str) -> str:
     """Return `address` trimmed and in lower case. Raises `ValueError` if it is malformed."""
-    address = remove_invisible_characters(address).strip()
+    address = normalize_typography(remove_invisible_characters(address)).strip()
     try:
         # test_environment turns DNS look-ups off and admits the reserved top-level domain.
-        return validate_email(address, test_environment=True).normalized.lower()
+        # Without SMTPUTF8, a pasted bullet or quotation mark cannot pass as part of the address.
+        validated = validate_email(address, test_environment=True, allow_smtputf8=False)
     except EmailNotValidError as error:
         raise create_field_error("invalid_email", str(error)) from error
+    return validated.normalized.lower()
 
 
 def _normalize_phone(text: str) -> str | None:

@@ -31,8 +31,27 @@ def test_invisible_marks_of_pasted_text_are_removed(field_type, template):
 
 
 @pytest.mark.parametrize(
+    ("pasted", "expected"),
+    [
+        ("o’brien@example.com", "o'brien@example.com"),
+        ("o´brien@example.com", "o'brien@example.com"),
+        ("anne\u2011marie@example.com", "anne-marie@example.com"),
+        ("jean–luc@north–wind.example.com", "jean-luc@north-wind.example.com"),
+        ("ｑｕ＠example.com", "qu@example.com"),
+        ("ann@Müller.example", "ann@müller.example"),
+        ("ann@xn--mller-kva.example", "ann@müller.example"),
+    ],
+)
+def test_pasted_address_equals_the_typed_one(pasted, expected):
+    assert TypeAdapter(EmailAddress).validate_python(pasted) == expected
+
+
+@pytest.mark.parametrize(
     ("field_type", "value"),
     [
+        pytest.param(EmailAddress, "•ann@example.com", id="bullet before address"),
+        pytest.param(EmailAddress, "‚pia@example.com", id="quotation mark before address"),
+        pytest.param(EmailAddress, "jörg@example.com", id="non-ASCII local part"),
         pytest.param(Name, " \u00a0", id="blank name"),
         pytest.param(Name, "\u200b", id="invisible name"),
         pytest.param(Name, "a" * 101, id="long name"),
