@@ -50,6 +50,17 @@ test('a malformed address is explained beside the field', async () => {
   expect(await screen.findByText('Enter one address, like name@company.com.')).toBeOnTheScreen();
 });
 
+test('an address that the mail server refuses is explained beside the field', async () => {
+  const server = createServer();
+  server.setRoute('POST /auth/code', () => {
+    throw new FakeError(422, 'recipient_refused');
+  });
+
+  await submitEmail(server);
+
+  expect(await screen.findByText(/can't be delivered to this address/)).toBeOnTheScreen();
+});
+
 test('Retry requests the code again after the server was unreachable', async () => {
   const server = createSignInServer();
   server.isReachable = false;

@@ -101,6 +101,15 @@ describe('invitation', () => {
     expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
   });
 
+  test('an address that the mail server refuses is listed with the reason', async () => {
+    const result = { email: INVITEE.email, status: 'recipientRefused', membershipId: INVITEE.id };
+    server.setRoute(BULK_ROUTE, { results: [result] });
+
+    await sendInvitations(INVITEE.email);
+
+    expect(await screen.findByText(/can't be delivered to this address/)).toBeOnTheScreen();
+  });
+
   test('a list above the limit stays in the field, with the reason', async () => {
     failRoute(BULK_ROUTE, 422, 'too_many_addresses', { maxCount: 200 });
 

@@ -8,11 +8,16 @@ import { useRequestCode } from '../../hooks/useSignIn';
 import { useTranslation } from '../../hooks/useTranslation';
 
 export function EmailScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t, formatError } = useTranslation();
   const [text, setText] = useState('');
   const requestCode = useRequestCode();
   const email = text.trim();
-  const isAddressInvalid = requestCode.error?.code === 'validation_failed';
+  const fieldError = getFieldError(requestCode.error);
+
+  function getFieldError(error) {
+    if (error?.code === 'validation_failed') return t('auth.email.invalid');
+    return error?.code === 'recipient_refused' ? formatError(error) : undefined;
+  }
 
   function changeText(newText) {
     setText(newText);
@@ -31,7 +36,7 @@ export function EmailScreen({ navigation }) {
         placeholder={t('auth.email.placeholder')}
         value={text}
         onChangeText={changeText}
-        error={isAddressInvalid ? t('auth.email.invalid') : undefined}
+        error={fieldError}
         autoFocus
         autoCapitalize="none"
         autoComplete="email"
@@ -41,7 +46,7 @@ export function EmailScreen({ navigation }) {
         submitBehavior="submit"
         onSubmitEditing={sendCode}
       />
-      {requestCode.isError && !isAddressInvalid && (
+      {requestCode.isError && !fieldError && (
         <RequestErrorNotice error={requestCode.error} onRetry={sendCode} />
       )}
       <Button

@@ -6,17 +6,27 @@ from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from floorspot.errors import DomainError
 from floorspot.settings import SmtpSettings
 
 logger = logging.getLogger(__name__)
 
+# RFC 3463's class for "relay access denied" and the like, which no other address would avoid.
+POLICY_STATUS_PREFIX = "5.7."
+
 
 class MailUnavailableError(DomainError):
     status_code = 503
     code = "mail_unavailable"
     message = "The SMTP server did not accept the message."
+
+
+class RecipientRefusedError(DomainError):
+    status_code = 422
+    code = "recipient_refused"
+    message = "The recipient's address is permanently undeliverable."
 
 
 @dataclass(frozen=True)
@@ -28,7 +38,7 @@ class Mail:
 
 class Mailer(Protocol):
     async def send(self, mail: Mail) -> None:
-        """Deliver `mail` or raise `MailUnavailableError`."""
+        """Deliver `mail` or raise `RecipientRefusedError` or `MailUnavailableError`."""
 
 
 class SmtpMailer:
@@ -54,14 +64,31 @@ class SmtpMailer:
             # A server's reply can quote the message, so only network errors are logged in full.
             reason = repr(error) if isinstance(error, OSError) else type(error).__name__
             logger.warning("SMTP delivery via %s failed: %s", settings.smtp_host, reason)
+            if _is_address_refusal(error):
+                raise RecipientRefusedError from error
             raise MailUnavailableError from error
 
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.smtp_sender
-        message["To"] = mail.to
+        message["To"] = _encode_address(mail.to)
         message["Subject"] = " ".join(mail.subject.split())
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(mail.text)
         return message
+
+
+def _encode_address(address: str) -> str:
+    """Return `address` with its domain in Punycode, which needs no SMTPUTF8 extension."""
+    ascii_address = validate_email(address, test_environment=True).ascii_email
+    if ascii_address is None:
+        raise RecipientRefusedError
+    return ascii_address
+
+
+def _is_address_refusal(error: Exception) -> bool:
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and all(
+        reply.code >= 500 and not reply.message.startswith(POLICY_STATUS_PREFIX)
+        for reply in error.recipients
+    )

@@ -6,7 +6,7 @@ import trustme
 from aiosmtpd.smtp import AuthResult
 
 from dev.server_process import find_free_port
-from floorspot.mail import Mail, MailUnavailableError, SmtpMailer
+from floorspot.mail import Mail, MailUnavailableError, RecipientRefusedError, SmtpMailer
 from floorspot.settings import SmtpSettings
 from tests.support.smtp import start_smtp_server
 
@@ -84,6 +84,36 @@ def test_line_break_in_subject_adds_no_header():
         send_mail(mailbox.port, mail, smtp_security="none")
 
     assert mailbox.messages[0]["Subject"] == "Northwind Bcc: bob@example.com"
+
+
+def test_international_domain_needs_no_smtputf8():
+    mail = Mail(to="ann@müller.example", subject="", text="")
+
+    with start_smtp_server(enable_SMTPUTF8=False) as mailbox:
+        send_mail(mailbox.port, mail, smtp_security="none")
+
+    assert mailbox.recipients == ["ann@xn--mller-kva.example"]
+
+
+def test_stored_address_without_an_ascii_form_is_refused():
+    with pytest.raises(RecipientRefusedError):
+        send_mail(find_free_port(), Mail(to="o’brien@example.com", subject="", text=""))
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_error"),
+    [
+        ("550 5.1.1 User unknown", RecipientRefusedError),
+        ("550 No such user", RecipientRefusedError),
+        ("450 4.2.0 Greylisted", MailUnavailableError),
+        ("554 5.7.1 Relay access denied", MailUnavailableError),
+    ],
+)
+def test_recipient_reply_decides_the_error(reply, expected_error):
+    with start_smtp_server() as mailbox:
+        mailbox.recipient_reply = reply
+        with pytest.raises(expected_error):
+            send_mail(mailbox.port, smtp_security="none")
 
 
 def test_stopped_server_gives_mail_unavailable():

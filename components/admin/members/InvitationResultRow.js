@@ -18,6 +18,7 @@ import { IconTile } from '../../IconTile';
 const STATUS_TILES = {
   invited: { icon: MailCheck, tone: 'success' },
   emailNotSent: { icon: MailWarning, tone: 'warning' },
+  recipientRefused: { icon: MailWarning, tone: 'danger' },
   alreadyMember: { icon: UserCheck, tone: 'neutral' },
   duplicate: { icon: Copy, tone: 'neutral' },
   invalid: { icon: CircleX, tone: 'danger' },

@@ -9,7 +9,14 @@ import { useScrollProps } from '../../ScrollBody';
 import { InvitationResultRow } from './InvitationResultRow';
 
 // What needs the admin's attention comes first.
-const STATUS_ORDER = ['invalid', 'emailNotSent', 'invited', 'alreadyMember', 'duplicate'];
+const STATUS_ORDER = [
+  'invalid',
+  'recipientRefused',
+  'emailNotSent',
+  'invited',
+  'alreadyMember',
+  'duplicate',
+];
 
 /** The outcome for each pasted entry. `onCorrect` gets the invalid entries as text. */
 export function InvitationResults({ results, onCorrect }) {

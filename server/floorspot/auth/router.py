@@ -25,6 +25,7 @@ async def request_code(
     try:
         await mailer.send(build_code_mail(body.email, code, body.language))
     except MailUnavailableError:
+        # The code of a refused recipient stays, so the rate limit also bounds guessing mailboxes.
         await discard_code(session, body.email, code, secret_key)
         await session.commit()
         raise

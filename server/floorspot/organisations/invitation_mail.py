@@ -1,9 +1,9 @@
 import asyncio
-from collections.abc import Iterable
-from contextlib import suppress
+from collections.abc import Collection
 
 from floorspot.auth.identity import Member
-from floorspot.mail import Mail, Mailer, MailUnavailableError
+from floorspot.mail import Mail, Mailer, MailUnavailableError, RecipientRefusedError
+from floorspot.organisations.schemas import InvitationStatus
 
 MAX_PARALLEL_SENDS = 8
 # Below the app's 15-second request timeout, so that the admin always receives the results.
@@ -23,16 +23,21 @@ def build_invitation(inviter: Member, email: str) -> Mail:
     )
 
 
-async def send_invitations(mailer: Mailer, inviter: Member, emails: Iterable[str]) -> set[str]:
-    """Return the addresses whose invitation the SMTP server accepted in time."""
-    sent_emails: set[str] = set()
+async def send_invitations(
+    mailer: Mailer, inviter: Member, emails: Collection[str]
+) -> dict[str, InvitationStatus]:
+    """Return the outcome of the delivery by address."""
     semaphore = asyncio.Semaphore(MAX_PARALLEL_SENDS)
 
-    async def send_invitation(email: str) -> None:
-        with suppress(MailUnavailableError, TimeoutError):
+    async def send_invitation(email: str) -> InvitationStatus:
+        try:
             async with asyncio.timeout(SEND_TIMEOUT_SECONDS), semaphore:
                 await mailer.send(build_invitation(inviter, email))
-                sent_emails.add(email)
+        except RecipientRefusedError:
+            return InvitationStatus.RECIPIENT_REFUSED
+        except (MailUnavailableError, TimeoutError):
+            return InvitationStatus.EMAIL_NOT_SENT
+        return InvitationStatus.INVITED
 
-    await asyncio.gather(*map(send_invitation, emails))
-    return sent_emails
+    statuses = await asyncio.gather(*map(send_invitation, emails))
+    return dict(zip(emails, statuses, strict=True))

@@ -31,8 +31,9 @@ async def invite_member(
         raise AlreadyMemberError
     member = await get_member(session, admin.org_id, added[body.email].id)
     await session.commit()
-    sent_emails = await send_invitations(mailer, admin, added)
-    return InvitedMember(**dict(member), email_sent=body.email in sent_emails)
+    statuses = await send_invitations(mailer, admin, added)
+    is_sent = statuses[body.email] == InvitationStatus.INVITED
+    return InvitedMember(**dict(member), email_sent=is_sent)
 
 
 async def resend_invitation(
@@ -50,7 +51,7 @@ async def invite_address_list(
     results, invitees = _check_entries(body)
     added = await add_members(session, admin.org_id, invitees)
     await session.commit()
-    sent_emails = await send_invitations(mailer, admin, added)
+    statuses = await send_invitations(mailer, admin, added)
     for result in results:
         if result.status != InvitationStatus.INVITED:
             continue
@@ -58,8 +59,7 @@ async def invite_address_list(
             result.status = InvitationStatus.ALREADY_MEMBER
             continue
         result.membership_id = added[result.email].id
-        if result.email not in sent_emails:
-            result.status = InvitationStatus.EMAIL_NOT_SENT
+        result.status = statuses[result.email]
     return results
 
 

@@ -74,6 +74,7 @@ class BulkInvitation(Schema):
 class InvitationStatus(StrEnum):
     INVITED = "invited"
     EMAIL_NOT_SENT = "emailNotSent"
+    RECIPIENT_REFUSED = "recipientRefused"
     ALREADY_MEMBER = "alreadyMember"
     DUPLICATE = "duplicate"
     INVALID = "invalid"

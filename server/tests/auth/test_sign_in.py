@@ -5,6 +5,7 @@ import pytest
 
 from floorspot.auth import codes
 from floorspot.auth.models import SignInCodeRow, UserRow
+from tests.support.mail import refuse_recipient
 from tests.support.sign_in import extract_code
 
 EMAIL = "ann@example.com"
@@ -172,6 +173,26 @@ def test_undelivered_code_leaves_the_previous_one_valid(client, mailer, request_
 
     assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
     assert verify_code(code).status_code == 200
+
+
+@pytest.mark.parametrize("email", [EMAIL, "uninvited@example.com"])
+def test_refused_address_gets_the_same_reply_whether_invited_or_not(
+    client, factory, organisation, mailer, monkeypatch, email
+):
+    factory.create_member(organisation, email=EMAIL)
+    monkeypatch.setattr(mailer, "send", refuse_recipient)
+
+    response = client.post("/auth/code", json={"email": email})
+
+    assert (response.status_code, response.json()["code"]) == (422, "recipient_refused")
+
+
+def test_refused_address_counts_towards_the_limit(client, mailer, monkeypatch):
+    monkeypatch.setattr(codes, "MAX_UNUSED_CODES_PER_CLIENT_IP", 1)
+    monkeypatch.setattr(mailer, "send", refuse_recipient)
+    client.post("/auth/code", json={"email": "first@example.com"})
+
+    assert client.post("/auth/code", json={"email": "second@example.com"}).status_code == 429
 
 
 @pytest.mark.parametrize("email", ["", "ann", "ann@", "ann@example.com\nBcc: bob@example.com"])

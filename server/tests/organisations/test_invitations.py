@@ -4,6 +4,7 @@ import pytest
 
 from floorspot.organisations import invitation_mail
 from floorspot.organisations.models import MembershipRow, Role
+from tests.support.mail import refuse_recipient
 
 
 @pytest.fixture
@@ -117,6 +118,12 @@ def test_list_reports_an_smtp_failure_with_the_kept_membership(invite_list, fact
 
     assert result["status"] == "emailNotSent"
     assert result["membershipId"] == str(find_membership(factory, "ann@example.com").id)
+
+
+def test_list_reports_a_refused_address(invite_list, mailer, monkeypatch):
+    monkeypatch.setattr(mailer, "send", refuse_recipient)
+
+    assert get_statuses(invite_list("ann@example.com")) == [("ann@example.com", "recipientRefused")]
 
 
 def test_list_above_the_limit_invites_nobody(invite_list, mailer):

@@ -13,7 +13,14 @@ class Mailbox:
     def __init__(self):
         self.port = find_free_port()
         self.messages = []
+        self.recipients = []
+        self.recipient_reply = "250 OK"
         self.is_stalled = False
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        self.recipients.append(address)
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
