@@ -66,9 +66,10 @@ async def invite_address_list(
 def _check_entries(body: BulkInvitation) -> tuple[list[InvitationResult], list[MemberCreate]]:
     """Return provisional results, and the people behind those that are marked as invited."""
     entries = parse_address_list(body.text)
-    if len(entries) > MAX_ADDRESS_COUNT:
+    address_count = sum("@" in entry.address for entry in entries)
+    if address_count > MAX_ADDRESS_COUNT:
         raise TooManyAddressesError(
-            f"text has {len(entries)} entries; the limit is {MAX_ADDRESS_COUNT}.",
+            f"text has {address_count} addresses; the limit is {MAX_ADDRESS_COUNT}.",
             max_count=MAX_ADDRESS_COUNT,
         )
     results = []

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from floorspot.organisations import invitation_mail
+from floorspot.organisations import invitation_mail, invitations
 from floorspot.organisations.models import MembershipRow, Role
 from tests.support.mail import refuse_recipient
 
@@ -131,6 +131,20 @@ def test_list_above_the_limit_invites_nobody(invite_list, mailer):
 
     assert (error["code"], error["maxCount"]) == ("too_many_addresses", 200)
     assert mailer.outbox == []
+
+
+def test_only_addresses_count_towards_the_limit(invite_list, monkeypatch):
+    monkeypatch.setattr(invitations, "MAX_ADDRESS_COUNT", 1)
+
+    response = invite_list("Name;Address;Team\nAnn Lee;ann@example.com;Design")
+
+    assert [status for _, status in get_statuses(response)] == ["invalid", "invited"]
+
+
+def test_row_with_two_addresses_invites_neither(invite_list):
+    row = "Ann Lee\tann@example.com\tboss@example.com"
+
+    assert get_statuses(invite_list(row)) == [(row, "invalid")]
 
 
 def test_nul_character_makes_only_its_entry_invalid(invite_list):
