@@ -8,7 +8,7 @@ from floorspot.auth.identity import Member
 from floorspot.errors import NotFoundError, ValidationFailedError
 from floorspot.faults.errors import FaultChangedError, ResourceDeletedError
 from floorspot.faults.models import FaultChangeRow, FaultRow, FaultStatus
-from floorspot.faults.notices import notify_housekeepers, publish_fault_event
+from floorspot.faults.publishing import notify_housekeepers, publish_fault_event
 from floorspot.faults.queries import get_fault_detail
 from floorspot.faults.schemas import FaultCreate, FaultDetail, FaultUpdate
 from floorspot.faults.transitions import apply_change

@@ -8,7 +8,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.faults.models import UNRESOLVED_STATUSES, FaultChangeRow, FaultRow, FaultStatus
-from floorspot.faults.notices import notify_reporter, publish_fault_event
+from floorspot.faults.publishing import notify_reporter, publish_fault_event
 from floorspot.resources.models import ResourceRow
 
 

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.bookings.cancellation import count_active_bookings, end_resource_bookings
 from floorspot.faults.transitions import close_resource_faults
-from floorspot.floors import layout
+from floorspot.floors.publishing import publish_floor_change
 from floorspot.floors.schemas import DeletionImpact
 from floorspot.resources.located import get_located_resource
 from floorspot.resources.locking import lock_resources_with_floors
@@ -29,7 +29,7 @@ async def delete_resources(
     floors, resources = await lock_resources_with_floors(session, org_id, resource_ids)
     await delete_locked_resources(session, resources, now)
     for floor in floors:
-        await layout.publish_floor_change(session, floor)
+        await publish_floor_change(session, floor)
 
 
 async def delete_locked_resources(

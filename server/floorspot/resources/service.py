@@ -8,11 +8,13 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from floorspot.bookings.cancellation import count_active_bookings, notify_out_of_service
-from floorspot.floors import layout
 from floorspot.floors.errors import HasActiveBookingsError
 from floorspot.floors.geometry import ZoneIndex, validate_position
+from floorspot.floors.locking import lock_floor
 from floorspot.floors.models import FloorRow
+from floorspot.floors.publishing import publish_floor_change
 from floorspot.floors.queries import list_floor_zones
+from floorspot.floors.storage import save_rows
 from floorspot.resources.admin_schemas import ResourceCreate, ResourceUpdate
 from floorspot.resources.located import get_located_resource
 from floorspot.resources.locking import lock_resources_with_floors
@@ -25,7 +27,7 @@ async def create_resources(
 ) -> list[Resource]:
     resources = [ResourceRow(org_id=org_id, **dict(body)) for body in bodies]
     for floor_id in sorted({resource.floor_id for resource in resources}):
-        floor = await layout.lock_floor(session, org_id, floor_id)
+        floor = await lock_floor(session, org_id, floor_id)
         await _save_resources(
             session, floor, [row for row in resources if row.floor_id == floor_id]
         )
@@ -53,7 +55,7 @@ async def set_resource_status(
     [floor], [resource] = await lock_resources_with_floors(session, org_id, [resource_id])
     if status != resource.status:
         resource.status = status
-        await layout.publish_floor_change(session, floor)
+        await publish_floor_change(session, floor)
         if status == ResourceStatus.OUT_OF_SERVICE:
             await notify_out_of_service(session, resource_id, now)
     return await get_located_resource(session, org_id, resource_id)
@@ -69,8 +71,8 @@ async def _save_resources(
         if resource.type != ResourceType.EQUIPMENT:
             resource.equipment_type = None
     await _unify_equipment_types(session, floor.org_id, resources)
-    await layout.save_rows(session, resources)
-    await layout.publish_floor_change(session, floor)
+    await save_rows(session, resources)
+    await publish_floor_change(session, floor)
 
 
 async def _unify_equipment_types(
