@@ -16,7 +16,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from dev.demo_office import PENDING_INVITATION_EMAILS, PEOPLE_PATH
 from dev.demo_schedule import build_schedule
 from dev.logins import EMPLOYEE_EMAIL, TEST_LOGINS
-from floorspot.auth.identity import Member, load_member
+from dev.members import load_member
+from floorspot.auth.identity import Member
 from floorspot.bookings.actions import check_in_booking
 from floorspot.bookings.creation import create_booking
 from floorspot.bookings.intervals import Interval, floor_to_step, get_local_date

@@ -9,7 +9,8 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from floorspot.auth.identity import Member, load_member
+from dev.members import load_member
+from floorspot.auth.identity import Member
 from floorspot.faults.models import FaultCategory, FaultStatus
 from floorspot.faults.schemas import FaultCreate, FaultUpdate
 from floorspot.faults.service import change_fault_status, create_fault

@@ -4,11 +4,11 @@ from ipaddress import ip_address
 
 from fastapi import APIRouter, Depends, Request
 
+from dev.jobs import run_all_jobs
 from floorspot.auth.profile import get_membership
 from floorspot.auth.schemas import Organisation
 from floorspot.dependencies import SessionDep, get_context
 from floorspot.errors import ForbiddenError
-from floorspot.jobs import run_all_jobs
 from floorspot.organisations.creation import OrganisationCreate, create_organisation
 from floorspot.schemas import EmailAddress, Instant, Schema
 

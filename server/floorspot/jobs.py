@@ -43,11 +43,6 @@ async def run_job(context: AppContext, job: Job) -> None:
         logger.warning("Job %s postponed: the database is unavailable.", job.function.__name__)
 
 
-async def run_all_jobs(context: AppContext) -> None:
-    for job in JOBS:
-        await run_job(context, job)
-
-
 def create_scheduler(context: AppContext) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     for job in JOBS:

@@ -8,10 +8,10 @@ from sqlalchemy import create_engine
 
 from dev.clock import AdjustableClock
 from dev.databases import create_temporary_database, get_database_name
+from dev.jobs import run_all_jobs
 from dev.mail import MemoryMailer
 from dev.server_process import start_server, wait_until
 from floorspot.database import parse_database_url
-from floorspot.jobs import run_all_jobs
 from floorspot.main import create_app
 from floorspot.metadata import metadata
 from floorspot.notifications.push import WebSocketPushGateway

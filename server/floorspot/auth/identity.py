@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Row, SQLColumnExpression, bindparam, join, select
+from sqlalchemy import SQLColumnExpression, bindparam, join, select
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -113,18 +113,5 @@ async def authenticate_member(
         raise NoMembershipError
     if len(matches) > 1:
         raise OrganisationRequiredError
-    return _build_member(matches[0])
-
-
-async def load_member(session: AsyncSession, membership_id: UUID) -> Member:
-    """Return a member for calling services outside a request."""
-    await session.flush()
-    connection = await session.connection()
-    result = await connection.execute(
-        select(*_MEMBER_COLUMNS).select_from(_MEMBERS).where(col(MembershipRow.id) == membership_id)
-    )
-    return _build_member(result.one())
-
-
-def _build_member(row: Row[Any]) -> Member:
+    [row] = matches
     return Member(**{**row._asdict(), "timezone": ZoneInfo(row.timezone)})

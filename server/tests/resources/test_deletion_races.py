@@ -6,7 +6,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 from sqlalchemy import text
 
-from floorspot.auth.identity import load_member
+from dev.members import load_member
 from floorspot.bookings.creation import create_booking
 from floorspot.bookings.models import BookingRow, BookingState
 from floorspot.bookings.schemas import BookingCreate
