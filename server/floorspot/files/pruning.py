@@ -11,7 +11,7 @@ UNUSED_FILE_RETENTION = timedelta(days=1)
 
 
 async def prune_unused_files(session: AsyncSession, now: datetime) -> None:
-    """Delete abandoned uploads and replaced plans."""
+    """Delete abandoned uploads and replaced plans. A deleted floor keeps its plan."""
     file_id = col(FileRow.id)
     await session.exec(
         delete(FileRow).where(
