@@ -61,12 +61,12 @@ def drop_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(prefix: str) -> Iterator[str]:
+def create_temporary_database(prefix: str, revision: str = "head") -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server that DATABASE_URL names."""
     database_url = replace_database_name(get_database_url(), f"{prefix}_{uuid4().hex[:12]}")
     create_database_if_absent(database_url)
     try:
-        migrate_database(database_url)
+        migrate_database(database_url, revision)
         yield database_url
     finally:
         drop_database(database_url)

@@ -8,11 +8,9 @@ from io import BytesIO
 from pathlib import Path
 from uuid import UUID
 
-from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.logins import ADMIN_EMAIL
-from floorspot.auth.models import UserRow
 from floorspot.files.processing import process_plan
 from floorspot.files.service import store_plan
 from floorspot.floors.queries import list_zones
@@ -95,7 +93,4 @@ async def _seed_people(session: AsyncSession, admin: MembershipRow) -> None:
     for member in [admin, *members.values()]:
         member.share_location = people[member.email]["shareLocation"] == "true"
         member.home_zone_id = zone_ids.get(people[member.email]["homeZone"])
-    active_emails = people.keys() - PENDING_INVITATION_EMAILS
-    await session.exec(
-        update(UserRow).where(col(UserRow.email).in_(active_emails)).values(has_signed_in=True)
-    )
+        member.has_signed_in = member.email not in PENDING_INVITATION_EMAILS

@@ -64,8 +64,8 @@ def create_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
-def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+def migrate_database(database_url: str, revision: str = "head") -> None:
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 def is_schema_current(database_url: str) -> bool:

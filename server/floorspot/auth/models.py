@@ -11,7 +11,6 @@ class UserRow(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)
-    has_signed_in: bool = False
 
 
 class SignInCodeRow(SQLModel, table=True):

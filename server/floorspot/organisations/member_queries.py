@@ -7,7 +7,6 @@ from sqlalchemy import Select, func, select, tuple_
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from floorspot.auth.models import UserRow
 from floorspot.database import fetch_dicts
 from floorspot.errors import NotFoundError
 from floorspot.organisations.models import MembershipRow
@@ -19,21 +18,17 @@ _SORT_KEY = (col(MembershipRow.sort_name), col(MembershipRow.id))
 _CURSOR_ADAPTER = TypeAdapter(tuple[CursorText, UUID])
 _SEARCHABLE_TEXT = col(MembershipRow.search_text) + " " + col(MembershipRow.email)
 
-_SELECT_MEMBERS: Select[Any] = (
-    select(
-        *_SORT_KEY,
-        col(MembershipRow.org_id),
-        col(MembershipRow.user_id),
-        col(MembershipRow.email),
-        col(MembershipRow.role),
-        col(MembershipRow.display_name),
-        col(MembershipRow.team),
-        col(MembershipRow.phone),
-        col(UserRow.has_signed_in),
-    )
-    .join_from(MembershipRow, UserRow)
-    .where(col(MembershipRow.deleted_at).is_(None))
-)
+_SELECT_MEMBERS: Select[Any] = select(
+    *_SORT_KEY,
+    col(MembershipRow.org_id),
+    col(MembershipRow.user_id),
+    col(MembershipRow.email),
+    col(MembershipRow.role),
+    col(MembershipRow.display_name),
+    col(MembershipRow.team),
+    col(MembershipRow.phone),
+    col(MembershipRow.has_signed_in),
+).where(col(MembershipRow.deleted_at).is_(None))
 _COUNT_MEMBERS = select(func.count()).where(col(MembershipRow.deleted_at).is_(None))
 
 

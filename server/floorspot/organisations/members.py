@@ -41,7 +41,9 @@ async def add_members(
                 org_id=org_id, user_id=user_ids[body.email], **dict(body)
             )
         elif stored.deleted_at is not None:
-            added[body.email] = stored.sqlmodel_update(dict(body, deleted_at=None))
+            added[body.email] = stored.sqlmodel_update(
+                dict(body, deleted_at=None, has_signed_in=False)
+            )
     session.add_all(added.values())
     if added:
         await publish_event(session, PeopleEvent(), org_id=org_id)

@@ -59,6 +59,8 @@ class MembershipRow(SQLModel, table=True):
     home_zone_id: UUID | None = Field(
         default=None, foreign_key="zones.id", ondelete="SET NULL", index=True
     )
+    # Since the invitation. Per membership, so that it reveals no use in another organisation.
+    has_signed_in: bool = False
     sort_name: str = ""
     search_text: str = ""
     deleted_at: datetime | None = None

@@ -4,13 +4,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
+from sqlmodel import col
 
 from floorspot.auth.identity import Member, authenticate_member
+from floorspot.auth.sessions import mark_signed_in
 from floorspot.auth.tokens import decode_token
 from floorspot.context import AppContext
 from floorspot.database import CONNECTION_ERRORS
 from floorspot.dependencies import get_context
 from floorspot.errors import DomainError, UnauthenticatedError
+from floorspot.organisations.models import MembershipRow
 from floorspot.realtime.hub import Subscriber
 from floorspot.realtime.publishing import CloseCode
 from floorspot.schemas import Schema
@@ -56,6 +59,7 @@ async def _serve_client(websocket: WebSocket, context: AppContext) -> CloseCode:
         handshake = Handshake.model_validate_json(await _receive_text(websocket))
         auth_session_id = decode_token(handshake.token, context.settings.secret_key)
         member = await _authenticate(context, auth_session_id, handshake.org_id)
+        await _mark_signed_in(context, member)
         await context.event_hub.wait_until_listening()
 
     subscriber = Subscriber(member.org_id, member.user_id, auth_session_id)
@@ -69,6 +73,12 @@ async def _serve_client(websocket: WebSocket, context: AppContext) -> CloseCode:
 async def _authenticate(context: AppContext, auth_session_id: UUID, org_id: UUID | None) -> Member:
     async with context.session_factory.begin() as session:
         return await authenticate_member(session, auth_session_id, org_id)
+
+
+async def _mark_signed_in(context: AppContext, member: Member) -> None:
+    """Someone invited while signed in requests no code, but connects to the open organisation."""
+    async with context.session_factory.begin() as session:
+        await mark_signed_in(session, col(MembershipRow.id) == member.id)
 
 
 async def _forward_messages(websocket: WebSocket, subscriber: Subscriber) -> CloseCode:

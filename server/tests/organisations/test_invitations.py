@@ -5,6 +5,7 @@ import pytest
 from floorspot.organisations import invitation_mail, invitations
 from floorspot.organisations.models import MembershipRow, Role
 from tests.support.mail import refuse_recipient
+from tests.support.sign_in import extract_code
 
 
 @pytest.fixture
@@ -48,6 +49,20 @@ def test_invitation_names_the_inviter_and_the_organisation(invite, mailer, admin
     [mail] = mailer.outbox
     assert mail.to == "ann@example.com"
     assert f"{admin.display_name} has invited you to Northwind" in mail.text
+
+
+def test_invitation_does_not_reveal_a_sign_in_elsewhere(client, invite, factory, mailer):
+    email = factory.create_member(factory.create_organisation()).email
+    client.post("/auth/code", json={"email": email})
+    client.post("/auth/verify", json={"email": email, "code": extract_code(mailer.outbox[0].text)})
+
+    assert invite(email).json()["hasSignedIn"] is False
+
+
+def test_member_invited_again_has_not_signed_in(invite, factory, clock, employee):
+    factory.save(employee, deleted_at=clock.now())
+
+    assert invite(employee.email).json()["hasSignedIn"] is False
 
 
 def test_current_member_is_not_invited_again(invite, factory, employee):

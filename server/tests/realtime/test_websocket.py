@@ -48,6 +48,15 @@ def receive_close_code(socket):
     return disconnect.value.code
 
 
+def test_connection_marks_only_the_opened_membership(factory, subscribe, organisation):
+    opened = factory.create_member(organisation, has_signed_in=False)
+    other = factory.create_member(factory.create_organisation(), opened.email, has_signed_in=False)
+
+    subscribe(factory.create_headers(opened))
+
+    assert [factory.reload(member).has_signed_in for member in (opened, other)] == [True, False]
+
+
 def test_organisation_event_reaches_only_its_members(
     factory, subscribe, read_event_types, run_in_transaction, employee, employee_headers
 ):

@@ -55,6 +55,7 @@ class Factory:
             user_id=user.id,
             email=user.email,
             display_name=f"Member {next(self._numbers)}",
+            has_signed_in=True,
         )
         return self.save(row, **columns)
 
