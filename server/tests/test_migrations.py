@@ -9,7 +9,7 @@ from dev.databases import create_temporary_database
 from floorspot.database import create_alembic_config, parse_database_url
 
 ROWS_AT_0001 = Path(__file__).with_name("rows_at_0001.sql").read_text(encoding="utf-8")
-MIGRATED_COLUMNS = {"has_signed_in"}
+MIGRATED_COLUMNS = {"has_signed_in", "sort_name", "search_text", "search_name"}
 
 
 def read_tables(engine):
@@ -58,6 +58,19 @@ def test_upgrade_moves_the_sign_in_to_the_membership(snapshots):
     values = {row["email"]: row["has_signed_in"] for row in snapshots["upgraded"]["memberships"]}
 
     assert values == {"sean@example.com": True, "jörg@example.com": False}
+
+
+def test_upgrade_rebuilds_the_search_columns_of_members(snapshots):
+    rows = snapshots["upgraded"]["memberships"]
+
+    assert {row["sort_name"]: row["search_text"].split() for row in rows} == {
+        "sean obrien": ["sean", "obrien", "r&d"],
+        "jorg muller": ["jorg", "muller", "joerg", "mueller"],
+    }
+
+
+def test_upgrade_rebuilds_the_search_name_of_resources(snapshots):
+    assert [row["search_name"] for row in snapshots["upgraded"]["resources"]] == ["captains cabin"]
 
 
 def test_downgrade_drops_every_table(snapshots):

@@ -16,7 +16,8 @@ from floorspot.text_search import contains_query
 
 _SORT_KEY = (col(MembershipRow.sort_name), col(MembershipRow.id))
 _CURSOR_ADAPTER = TypeAdapter(tuple[CursorText, UUID])
-_SEARCHABLE_TEXT = col(MembershipRow.search_text) + " " + col(MembershipRow.email)
+_FOLDED_EMAIL = func.replace(MembershipRow.email, "'", "")
+_SEARCHABLE_TEXT = col(MembershipRow.search_text) + " " + _FOLDED_EMAIL
 
 _SELECT_MEMBERS: Select[Any] = select(
     *_SORT_KEY,

@@ -6,7 +6,7 @@ from sqlalchemy import event, func
 from sqlmodel import Field, Index, SQLModel, UniqueConstraint, text
 
 from floorspot.database import create_enum_column
-from floorspot.text_search import fold_text
+from floorspot.text_search import build_search_text, fold_text
 
 
 class Role(StrEnum):
@@ -66,9 +66,9 @@ class MembershipRow(SQLModel, table=True):
     deleted_at: datetime | None = None
 
     def update_search_columns(self) -> None:
-        self.sort_name = fold_text(self.display_name or self.email)
-        # The leading space lets the pattern "% word%" match the first word too.
-        self.search_text = f" {self.sort_name} {fold_text(self.team)}"
+        name = self.display_name or self.email
+        self.sort_name = fold_text(name)
+        self.search_text = build_search_text(f"{name} {self.team}")
 
 
 MEMBER_NAME = func.coalesce(func.nullif(MembershipRow.display_name, ""), MembershipRow.email)

@@ -39,6 +39,12 @@ def test_search_matches_name_team_and_address(list_members, factory, organisatio
     assert [member["email"] for member in list_members(q=query)["items"]] == ["ld@example.com"]
 
 
+def test_search_matches_an_address_with_an_apostrophe(list_members, factory, organisation):
+    member = factory.create_member(organisation, "o'brien@example.com")
+
+    assert [item["email"] for item in list_members(q=member.email)["items"]] == [member.email]
+
+
 def test_pages_are_sorted_by_name_and_carry_the_total(list_members, factory, organisation, admin):
     for name in ("Zoe", "Émile"):
         factory.create_member(organisation, display_name=name)

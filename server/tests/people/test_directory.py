@@ -22,6 +22,15 @@ def create_members(factory, organisation):
         ("Jean Luc Moreau", "jean-luc"),
         ("Jean-Luc Moreau", "jean luc"),
         ("Siobhán O’Brien", "o'brien"),
+        ("Seán O'Brien", "obrien"),
+        ("Seán O'Brien", "O‘Brien"),
+        ("Seán O'Brien", "O´Brien"),
+        ("Seán O'Brien", "S. O'Brien"),
+        ("Seán O'Brien", "Sean."),
+        ("Anne\u2011Marie Roth", "Anne–Marie"),
+        ("Jörg Müller", "mueller"),
+        ("Jörg Müller", "muller"),
+        ("Jörg Müller", "Jörg MUELLER"),
         ("Jörg Weiß", "WEISS"),
         ("Søren Łukasz", "soren lukasz"),
         ("İpek Yılmaz", "ipek YILMAZ"),
@@ -52,7 +61,7 @@ def test_every_word_must_match(create_members, search_names):
     assert search_names(q="ana berg") == ["Ana Berg"]
 
 
-@pytest.mark.parametrize("character", ["%", "_", "\\", "/", "'"])
+@pytest.mark.parametrize("character", ["%", "_", "\\", "/"])
 def test_sql_characters_match_only_themselves(create_members, search_names, character):
     create_members("Ana", f"Ben {character}")
 

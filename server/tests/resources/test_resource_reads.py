@@ -69,6 +69,16 @@ def test_name_search_ignores_case_accents_and_word_order(
     assert search_names(client, employee_headers, q=query) == ["Café printer"]
 
 
+@pytest.mark.parametrize("query", ["4.12", "4.12."])
+def test_name_search_keeps_a_dot_only_between_digits(
+    client, factory, floor, employee_headers, query
+):
+    for name in ["Desk 4.12", "Desk 12.4"]:
+        factory.create_desk(floor, name=name)
+
+    assert search_names(client, employee_headers, q=query) == ["Desk 4.12"]
+
+
 @pytest.mark.parametrize("query", ["%", "_"])
 def test_name_search_treats_wildcards_as_text(client, desk, employee_headers, query):
     assert search_names(client, employee_headers, q=query) == []
