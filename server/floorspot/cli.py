@@ -3,8 +3,10 @@
 import argparse
 import asyncio
 import json
+from collections.abc import Awaitable, Callable
 from copy import deepcopy
 from pathlib import Path
+from typing import TypeVar
 
 import uvicorn
 from pydantic import ValidationError
@@ -17,9 +19,18 @@ from floorspot.database import (
     is_schema_current,
     migrate_database,
 )
+from floorspot.errors import DomainError
 from floorspot.main import create_api
-from floorspot.organisations.creation import OrganisationCreate, create_organisation
+from floorspot.organisations.creation import OrganisationCreate
+from floorspot.organisations.operator_commands import (
+    AdminCreate,
+    create_unique_organisation,
+    grant_admin_role,
+)
+from floorspot.schemas import Schema
 from floorspot.settings import DatabaseSettings, ProductionSettings, load_settings
+
+SchemaT = TypeVar("SchemaT", bound=Schema)
 
 DEFAULT_OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -54,24 +65,34 @@ def run_migrations(_arguments: argparse.Namespace) -> None:
 
 
 def add_organisation(arguments: argparse.Namespace) -> None:
+    values = _validate_options(OrganisationCreate, arguments)
+    asyncio.run(_run_in_transaction(lambda session: create_unique_organisation(session, values)))
+    print(f"Created {values.name}. {values.admin_email} can now sign in as its admin.")
+
+
+def add_admin(arguments: argparse.Namespace) -> None:
+    values = _validate_options(AdminCreate, arguments)
+    asyncio.run(_run_in_transaction(lambda session: grant_admin_role(session, values)))
+    print(f"{values.email} can now sign in as an admin of {values.organisation}.")
+
+
+def _validate_options(schema: type[SchemaT], arguments: argparse.Namespace) -> SchemaT:
     try:
-        values = OrganisationCreate.model_validate(arguments)
+        return schema.model_validate(arguments)
     except ValidationError as error:
         problems = [
             f"--{str(item['loc'][0]).replace('_', '-')}: {item['msg']}" for item in error.errors()
         ]
         raise SystemExit("\n".join(problems)) from None
+
+
+async def _run_in_transaction(write: Callable[[AsyncSession], Awaitable[None]]) -> None:
     settings = load_settings(DatabaseSettings)
     _require_current_schema(settings)
-    asyncio.run(_store_organisation(settings, values))
-    print(f"Created {values.name}. {values.admin_email} can now sign in as its admin.")
-
-
-async def _store_organisation(settings: DatabaseSettings, values: OrganisationCreate) -> None:
     engine = create_database_engine(settings)
     try:
         async with AsyncSession(engine) as session:
-            await create_organisation(session, values)
+            await write(session)
             await session.commit()
     finally:
         await engine.dispose()
@@ -110,6 +131,11 @@ def create_parser() -> argparse.ArgumentParser:
     create.add_argument("--admin-email", required=True)
     create.set_defaults(command=add_organisation)
 
+    admin = commands.add_parser("add-admin", help="make an address an admin of an organisation")
+    admin.add_argument("--organisation", required=True, help="its name or id")
+    admin.add_argument("--email", required=True)
+    admin.set_defaults(command=add_admin)
+
     export = commands.add_parser("export-openapi", help="write the OpenAPI file")
     export.add_argument("--output", type=Path, default=DEFAULT_OPENAPI_PATH)
     export.set_defaults(command=export_openapi)
@@ -120,6 +146,8 @@ def main(argv: list[str] | None = None) -> None:
     arguments = create_parser().parse_args(argv)
     try:
         arguments.command(arguments)
+    except DomainError as error:
+        raise SystemExit(error.message) from None
     except CONNECTION_ERRORS as error:
         reason = str(error).partition("\n")[0]
         raise SystemExit(f"Cannot use the database at DATABASE_URL: {reason}") from None

@@ -21,14 +21,21 @@ def production_environment(monkeypatch):
         monkeypatch.setenv(name, value)
 
 
+@pytest.fixture
+def database_environment(factory, database_url, monkeypatch):
+    monkeypatch.setenv("DATABASE_URL", database_url)
+
+
+def add_admin(organisation="northwind", email="Bo@Example.com"):
+    main(["add-admin", f"--organisation={organisation}", f"--email={email}"])
+
+
 def create_organisation(timezone="Europe/Berlin", admin_email="Ann@Example.com"):
     options = ["--name=Northwind", f"--timezone={timezone}", f"--admin-email={admin_email}"]
     main(["create-organisation", *options])
 
 
-def test_create_organisation_adds_its_admin(factory, database_url, monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", database_url)
-
+def test_create_organisation_adds_its_admin(database_environment, factory):
     create_organisation(timezone="america/new york")
 
     [organisation] = factory.list_rows(OrganisationRow)
@@ -44,6 +51,52 @@ def test_create_organisation_adds_its_admin(factory, database_url, monkeypatch):
 def test_create_organisation_names_the_invalid_option(arguments, option):
     with pytest.raises(SystemExit, match=option):
         create_organisation(**arguments)
+
+
+def test_create_organisation_refuses_a_duplicate_name(database_environment, factory):
+    factory.create_organisation(name="NORTHWIND")
+
+    with pytest.raises(SystemExit, match="add-admin"):
+        create_organisation()
+
+    assert len(factory.list_rows(OrganisationRow)) == 1
+
+
+def test_add_admin_adds_a_member(database_environment, factory, organisation):
+    add_admin()
+
+    [admin] = factory.list_rows(MembershipRow)
+    assert (admin.email, admin.role) == ("bo@example.com", Role.ADMIN)
+
+
+def test_add_admin_promotes_a_member(database_environment, factory, employee):
+    add_admin(email=employee.email)
+
+    assert factory.reload(employee).role == Role.ADMIN
+
+
+@pytest.mark.parametrize(
+    ("arguments", "option"),
+    [({"organisation": "Southwind"}, "--organisation"), ({"email": "bo"}, "--email")],
+)
+def test_add_admin_names_the_invalid_option(database_environment, organisation, arguments, option):
+    with pytest.raises(SystemExit, match=option):
+        add_admin(**arguments)
+
+
+def test_add_admin_lists_organisations_with_the_same_name(database_environment, factory, admin):
+    factory.create_organisation()
+
+    with pytest.raises(SystemExit, match=f"{admin.org_id}.*{admin.email}"):
+        add_admin()
+
+
+def test_add_admin_accepts_an_organisation_id(database_environment, factory, organisation):
+    factory.create_organisation()
+
+    add_admin(organisation.id)
+
+    assert [row.org_id for row in factory.list_rows(MembershipRow)] == [organisation.id]
 
 
 @pytest.mark.parametrize("name", PRODUCTION_ENVIRONMENT)

@@ -8,7 +8,7 @@ class AlreadyMemberError(ConflictError):
 
 class LastAdminError(ConflictError):
     code = "last_admin"
-    message = "The organisation's last admin cannot be demoted or removed."
+    message = "An admin cannot be demoted or removed until another admin has signed in."
 
 
 class TooManyAddressesError(DomainError):

@@ -91,10 +91,13 @@ async def _lock_membership(
 
 async def _refuse_if_last_admin(session: AsyncSession, membership: MembershipRow) -> None:
     """The caller holds the organisation's lock, so two admins cannot remove each other."""
-    admin_ids = await session.exec(
-        select(MembershipRow.id).filter_by(
-            org_id=membership.org_id, role=Role.ADMIN, deleted_at=None
-        )
+    if membership.role != Role.ADMIN:
+        return
+    # An admin who has not signed in does not count, because the address may be misspelt.
+    other_admin_ids = await session.exec(
+        select(MembershipRow.id)
+        .filter_by(org_id=membership.org_id, role=Role.ADMIN, has_signed_in=True, deleted_at=None)
+        .where(MembershipRow.id != membership.id)
     )
-    if list(admin_ids) == [membership.id]:
+    if other_admin_ids.first() is None:
         raise LastAdminError

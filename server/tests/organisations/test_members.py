@@ -95,6 +95,18 @@ def test_last_admin_cannot_be_removed(remove_member, factory, organisation, cloc
     assert remove_member(admin).json()["code"] == "last_admin"
 
 
+def test_admin_who_has_not_signed_in_is_no_successor(update_member, factory, organisation, admin):
+    factory.create_member(organisation, role=Role.ADMIN, has_signed_in=False)
+
+    assert update_member(admin, role="employee").json()["code"] == "last_admin"
+
+
+def test_admin_who_has_not_signed_in_can_be_removed(remove_member, factory, organisation):
+    invitee = factory.create_member(organisation, role=Role.ADMIN, has_signed_in=False)
+
+    assert remove_member(invitee).status_code == 204
+
+
 def test_one_admin_remains_when_all_step_down_at_once(client, factory, organisation):
     admins = [factory.create_member(organisation, role=Role.ADMIN) for _ in range(5)]
     headers_by_id = {admin.id: factory.create_headers(admin) for admin in admins}
