@@ -9,7 +9,9 @@ from pathlib import Path
 from typing import TypeVar
 
 import uvicorn
+from psycopg.errors import InsufficientPrivilege
 from pydantic import ValidationError
+from sqlalchemy.exc import ProgrammingError
 from sqlmodel.ext.asyncio.session import AsyncSession
 from uvicorn.config import LOGGING_CONFIG
 
@@ -151,6 +153,13 @@ def main(argv: list[str] | None = None) -> None:
     except CONNECTION_ERRORS as error:
         reason = str(error).partition("\n")[0]
         raise SystemExit(f"Cannot use the database at DATABASE_URL: {reason}") from None
+    except ProgrammingError as error:
+        if not isinstance(error.orig, InsufficientPrivilege):
+            raise
+        reason = str(error.orig).partition("\n")[0]
+        raise SystemExit(
+            f"The role in DATABASE_URL must own the database and its tables: {reason}"
+        ) from None
 
 
 if __name__ == "__main__":

@@ -1,6 +1,9 @@
 import json
+from unittest.mock import Mock
 
 import pytest
+from psycopg.errors import InsufficientPrivilege
+from sqlalchemy.exc import ProgrammingError
 
 from dev.databases import replace_database_name
 from dev.server_process import find_free_port
@@ -121,6 +124,15 @@ def test_unreachable_database_gives_one_line(monkeypatch):
 
     with pytest.raises(SystemExit, match=r"\A.*DATABASE_URL.*\Z"):
         main(["migrate"])
+
+
+def test_missing_privilege_gives_one_line(production_environment, monkeypatch):
+    refusal = InsufficientPrivilege("permission denied for table alembic_version\nLINE 1: SELECT")
+    error = ProgrammingError("SELECT", None, refusal)
+    monkeypatch.setattr("floorspot.cli.is_schema_current", Mock(side_effect=error))
+
+    with pytest.raises(SystemExit, match=r"\A.*DATABASE_URL.*permission denied.*\Z"):
+        main(["serve"])
 
 
 def test_serve_refuses_an_unmigrated_database(production_environment, database_url, monkeypatch):
