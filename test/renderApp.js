@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../App';
@@ -13,19 +13,13 @@ import { NOW, createMembership } from './fixtures';
 
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 
+// Timers then fire only while a test waits, inside `act`, and a delay takes no real time.
+jest.useFakeTimers();
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(() => {
   [...persistedStores, useOverlayStore].forEach((store) => store.setState(store.getInitialState()));
-});
-
-// The cache's garbage collection timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearInterval,
 });
 
 /** Returns a fake server with one membership; `fields` override those of `createMembership`. */

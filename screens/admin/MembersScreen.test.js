@@ -184,7 +184,7 @@ describe('member', () => {
     await pressButton('Remove member');
     await pressButton('Cancel');
 
-    await waitFor(() => expect(screen.queryByText('Remove Bo Kim?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Remove Bo Kim?')).not.toBeOnTheScreen());
     expect(server.findRequests(`DELETE /admin/members/${INVITEE.id}`)).toEqual([]);
   });
 });
