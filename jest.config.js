@@ -26,7 +26,7 @@ const SWC_TRANSFORMER = [
 ];
 
 // Their modules import nothing from React Native, so their tests need no platform preset.
-const PLAIN_DIRECTORIES = '<rootDir>/{locales,styles,utils}';
+const PLAIN_DIRECTORIES = ['locales', 'styles', 'utils'];
 
 const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
@@ -42,6 +42,7 @@ function createPlatformProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch,
+    testPathIgnorePatterns: ['/node_modules/', `<rootDir>/(${PLAIN_DIRECTORIES.join('|')})/`],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
@@ -62,10 +63,10 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
-      testMatch: [`${PLAIN_DIRECTORIES}/**/*.test.js`],
+      testMatch: [`<rootDir>/{${PLAIN_DIRECTORIES}}/**/*.test.js`],
       transform: { '\\.js$': SWC_TRANSFORMER },
     },
-    createPlatformProject('ios', ['<rootDir>/**/*.test.js', `!${PLAIN_DIRECTORIES}/**`]),
+    createPlatformProject('ios', ['<rootDir>/**/*.test.js']),
     // Only screens, components and device services can differ between the platforms.
     createPlatformProject('android', ['<rootDir>/{components,screens,services}/**/*.test.js']),
   ],
