@@ -80,14 +80,13 @@ class SmtpMailer:
 
 
 def _encode_address(address: str) -> str:
-    """Return `address` with its domain in Punycode, which needs no SMTPUTF8 extension."""
-    ascii_address = validate_email(address, test_environment=True).ascii_email
-    if ascii_address is None:
-        raise RecipientRefusedError
-    return ascii_address
+    """Return `address` with a Punycode domain, so only a non-ASCII local part needs SMTPUTF8."""
+    return validate_email(address, test_environment=True).ascii_email or address
 
 
 def _is_address_refusal(error: Exception) -> bool:
+    if isinstance(error, aiosmtplib.SMTPNotSupported) and "SMTPUTF8" in error.message:
+        return True
     return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and all(
         reply.code >= 500 and not reply.message.startswith(POLICY_STATUS_PREFIX)
         for reply in error.recipients

@@ -80,11 +80,17 @@ def normalize_email(address: str) -> str:
     address = normalize_typography(remove_invisible_characters(address)).strip()
     try:
         # test_environment turns DNS look-ups off and admits the reserved top-level domain.
-        # Without SMTPUTF8, a pasted bullet or quotation mark cannot pass as part of the address.
-        validated = validate_email(address, test_environment=True, allow_smtputf8=False)
+        validated = validate_email(address, test_environment=True)
     except EmailNotValidError as error:
         raise create_field_error("invalid_email", str(error)) from error
+    if any(map(_is_typographic_symbol, validated.local_part)):
+        raise create_field_error("invalid_email", "The part before the @ has a non-ASCII symbol.")
     return validated.normalized.lower()
+
+
+def _is_typographic_symbol(char: str) -> bool:
+    """True for a bullet, a quotation mark and the like, which RFC 6531 admits in an address."""
+    return not char.isascii() and unicodedata.category(char).startswith(("P", "S"))
 
 
 def _normalize_phone(text: str) -> str | None:

@@ -39,6 +39,7 @@ def test_invisible_marks_of_pasted_text_are_removed(field_type, template):
         ("jean–luc@north–wind.example.com", "jean-luc@north-wind.example.com"),
         ("ｑｕ＠example.com", "qu@example.com"),
         ("ann@Müller.example", "ann@müller.example"),
+        ("Jörg@example.com", "jörg@example.com"),
         ("ann@xn--mller-kva.example", "ann@müller.example"),
     ],
 )
@@ -51,7 +52,6 @@ def test_pasted_address_equals_the_typed_one(pasted, expected):
     [
         pytest.param(EmailAddress, "•ann@example.com", id="bullet before address"),
         pytest.param(EmailAddress, "‚pia@example.com", id="quotation mark before address"),
-        pytest.param(EmailAddress, "jörg@example.com", id="non-ASCII local part"),
         pytest.param(Name, " \u00a0", id="blank name"),
         pytest.param(Name, "\u200b", id="invisible name"),
         pytest.param(Name, "a" * 101, id="long name"),
