@@ -10,7 +10,7 @@ from floorspot.context import AppContext, create_context
 from floorspot.error_handlers import ErrorResponse, add_error_handlers
 from floorspot.jobs import create_scheduler
 from floorspot.mail import Mailer
-from floorspot.middleware import PayloadTooLargeMiddleware, ServerTimeMiddleware
+from floorspot.middleware import PayloadTooLargeMiddleware, ResponseHeadersMiddleware
 from floorspot.notifications.push import PushGateway
 from floorspot.routes import ROUTERS
 from floorspot.settings import Settings
@@ -44,7 +44,7 @@ def create_app(
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     app.add_middleware(PayloadTooLargeMiddleware)
     app.add_middleware(CompressMiddleware, minimum_size=1024, zstd_level=1, brotli_quality=2)
-    app.add_middleware(ServerTimeMiddleware, clock=clock)
+    app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     return app
 
 

@@ -6,21 +6,24 @@ from floorspot.error_handlers import render_error
 from floorspot.errors import PayloadTooLargeError
 
 
-class ServerTimeMiddleware:
-    """Adds `X-Server-Time`, with which the app corrects a wrong phone clock."""
+class ResponseHeadersMiddleware:
+    """Adds `X-Server-Time`, which corrects a wrong phone clock, and a default `Cache-Control`."""
 
     def __init__(self, app: ASGIApp, clock: Clock) -> None:
         self._app = app
         self._clock = clock
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_time(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
                 server_time = self._clock.now().isoformat(timespec="milliseconds")
-                MutableHeaders(scope=message).append("X-Server-Time", server_time)
+                headers = MutableHeaders(scope=message)
+                headers.append("X-Server-Time", server_time)
+                # Signing out cannot clear the HTTP cache of the phone's operating system.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
-        await self._app(scope, receive, send_with_time)
+        await self._app(scope, receive, send_with_headers)
 
 
 class PayloadTooLargeMiddleware:

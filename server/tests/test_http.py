@@ -20,6 +20,10 @@ def test_response_states_the_server_time(client, path):
     assert client.get(path).headers["X-Server-Time"] == "2027-01-11T07:00:00.000+00:00"
 
 
+def test_personal_data_is_not_stored_in_http_caches(client, employee_headers):
+    assert client.get("/me", headers=employee_headers).headers["Cache-Control"] == "no-store"
+
+
 @pytest.mark.parametrize(
     ("path", "expected_code"), [("/unknown", "not_found"), ("/auth/code", "method_not_allowed")]
 )
