@@ -2,7 +2,8 @@ const { existsSync } = require('node:fs');
 const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it opens a page with less CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 // Chromium would load these pages of its own toolbar for every test, which doubles the start-up time.
 const TOOLBAR_FEATURES = [
   'InitialWebUI',
@@ -11,12 +12,15 @@ const TOOLBAR_FEATURES = [
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
 ];
+// A test's page closes before V8's optimising compilers would repay their CPU time.
+const V8_FLAGS = '--no-opt --no-maglev';
 const EXPORT_PORT = process.env.E2E_PREVIEW_PORT ?? '8390';
 
 function findChromium() {
-  const executablePath = process.env.PATH.split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
-    .find(existsSync);
+  const directories = process.env.PATH.split(path.delimiter);
+  const executablePath = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH; set CHROMIUM_PATH');
   return executablePath;
 }
@@ -45,11 +49,18 @@ module.exports = defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
+    // Animations are drawn in software. The booking and Map tests turn them on again.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-      args: ['--disable-quic', '--disable-gpu', `--disable-features=${TOOLBAR_FEATURES}`],
+      args: [
+        '--disable-quic',
+        '--disable-gpu',
+        `--disable-features=${TOOLBAR_FEATURES}`,
+        `--js-flags=${V8_FLAGS}`,
+      ],
     },
   },
 });

@@ -2,5 +2,5 @@ module.exports = {
   name: 'Floorspot',
   slug: 'floorspot-preview',
   platforms: ['web'],
-  web: { output: 'single', favicon: '../assets/icon.png' },
+  web: { output: 'single' },
 };

@@ -88,7 +88,7 @@ test("the next account sees none of the previous one's data", async ({
   const { floor, desk } = await office.addFurnishedFloor();
   const member = await office.addMember();
   const booking = await createBooking(member, desk, '09:00', '17:00');
-  const nextOffice = await createOffice(server, 'Canal Works');
+  const nextOffice = await createOffice(server, { name: 'Canal Works' });
   const page = await openApp(member, { path: '/bookings' });
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain(booking.id);

@@ -12,6 +12,8 @@ import { expect, test } from './support/fixtures';
 import { expectPinState, tapPin } from './support/map';
 import { createBooking } from './support/office';
 
+test.use({ reducedMotion: 'no-preference' });
+
 const createExpectedBooking = (resource, startTime, endTime, state) => ({
   resourceId: resource.id,
   start: getBerlinTime(startTime),

@@ -16,6 +16,8 @@ import {
 import { createBooking } from './support/office';
 import { signIn } from './support/signIn';
 
+test.use({ reducedMotion: 'no-preference' });
+
 async function fetchBookings(member) {
   const { items } = await member.get('/bookings?mine=1');
   return items.map(({ resource, start, end }) => ({

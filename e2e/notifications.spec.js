@@ -65,7 +65,7 @@ test('a tap that starts the app opens the sheet in the right organisation', asyn
   openApp,
 }) => {
   const member = await office.addMember();
-  const otherOffice = await createOffice(server, 'Zenith Labs');
+  const otherOffice = await createOffice(server, { name: 'Zenith Labs' });
   const { desk } = await otherOffice.addFurnishedFloor();
   await otherOffice.admin.post('/admin/members', {
     email: member.email,

@@ -100,7 +100,7 @@ test("Book a desk nearby offers a free desk beside the colleague's", async ({
 
 test('switching organisation shows its people only', async ({ server, office, openApp }) => {
   const member = await office.addMember();
-  const otherOffice = await createOffice(server, 'Zephyr Labs');
+  const otherOffice = await createOffice(server, { name: 'Zephyr Labs' });
   await otherOffice.addMember({ email: member.email, displayName: 'Dr Berg' });
   const page = await openApp(member, { path: '/people' });
   await expect(page.getByTestId('person-card')).toHaveText([/Ada Lind/, /Nora Berg/]);

@@ -81,7 +81,7 @@ test('more', async ({ server, openApp, capture, t }) => {
 
 test('organisation switcher', async ({ server, office, openApp, capture, t }) => {
   const member = await office.addMember(LONG_PROFILE);
-  const otherOffice = await createOffice(server, 'Canal Works Cooperative');
+  const otherOffice = await createOffice(server, { name: 'Canal Works Cooperative' });
   await otherOffice.addMember({ ...LONG_PROFILE, email: member.email, role: 'housekeeper' });
   const page = await openApp(member, { path: '/more' });
   await expect(page.getByText(LONG_PROFILE.displayName)).toBeVisible();

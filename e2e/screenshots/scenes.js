@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { expect, test as baseTest } from '../support/fixtures';
+import { PLAN_PATH, createOffice } from '../support/office';
 import { getBerlinTime } from '../../test/fixtures';
 
 export { expect };
@@ -18,6 +19,8 @@ export const test = baseTest.extend({
     await workerServer.setClock(getBerlinTime('09:37'));
     await use(workerServer);
   },
+
+  office: async ({ server }, use) => use(await createOffice(server, { planPath: PLAN_PATH })),
 
   openApp: async ({ openApp }, use, { project }) => {
     await use((member, { prepare, ...options } = {}) =>

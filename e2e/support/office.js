@@ -5,6 +5,8 @@ import { getBerlinTime } from '../../test/fixtures';
 
 /** A plan of 26 × 38 m. */
 export const PLAN_PATH = path.join(__dirname, '../../server/dev/demo_floors/harbour_house_4.png');
+/** The same plan at a quarter of the width, which is quicker to upload and to draw. */
+const SMALL_PLAN_PATH = path.join(__dirname, '../fixtures/small-plan.png');
 
 const createEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
@@ -18,7 +20,10 @@ export function createBooking(member, resource, startTime, endTime, date) {
 }
 
 /** Creates an organisation in Berlin that has only an admin, through the API. */
-export async function createOffice(server, name = 'Northwind Studio') {
+export async function createOffice(
+  server,
+  { name = 'Northwind Studio', planPath = SMALL_PLAN_PATH } = {},
+) {
   const adminEmail = createEmail();
   await server.post('/dev/organisations', { name, timezone: 'Europe/Berlin', adminEmail });
   const admin = await server.signIn(adminEmail);
@@ -34,7 +39,7 @@ export async function createOffice(server, name = 'Northwind Studio') {
 
   async function addFloor(fields = {}) {
     const form = new FormData();
-    form.append('file', new Blob([await readFile(PLAN_PATH)]), 'plan.png');
+    form.append('file', new Blob([await readFile(planPath)]), 'plan.png');
     const plan = await admin.post('/admin/plan-images', form);
     const buildingId =
       fields.buildingId ?? (await admin.post('/admin/buildings', { name: 'Harbour House' })).id;
