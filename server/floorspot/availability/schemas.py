@@ -6,12 +6,14 @@ from pydantic import Field
 
 from floorspot.bookings.schemas import TimeRange
 from floorspot.faults.models import FaultCategory, FaultStatus
-from floorspot.pagination import DEFAULT_LIMIT, Cursor, Limit, Page
+from floorspot.pagination import Cursor, Limit, Page
 from floorspot.resources.models import ResourceType
 from floorspot.resources.schemas import LocatedResource
 from floorspot.schemas import Instant, Line, Schema
 
 MAX_CAPACITY_FILTER = 100_000
+SEARCH_PAGE_SIZE = 20
+"""Smaller than other pages, because a phone shows about three results at a time."""
 
 
 class BusyInterval(Schema):
@@ -72,7 +74,7 @@ class SearchQuery(TimeRangeQuery):
         default=False, description="Also list what cannot be booked, after what can."
     )
     cursor: Cursor = None
-    limit: Limit = DEFAULT_LIMIT
+    limit: Limit = SEARCH_PAGE_SIZE
 
 
 class SearchResult(Schema):
