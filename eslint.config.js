@@ -40,7 +40,10 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: NODE_FILES, languageOptions: { globals: globals.node } },
-  { files: ['.ci/**', 'benchmarks/**', 'dev/**'], rules: { 'no-console': 'off' } },
+  {
+    files: ['.ci/**', 'benchmarks/**', 'dev/**', 'e2e/benchmark/**'],
+    rules: { 'no-console': 'off' },
+  },
   // Playwright names a fixture's callback `use`, which the rule mistakes for React's hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);
