@@ -22,6 +22,18 @@ test('welcome and e-mail', async ({ openApp, capture, t }) => {
   await capture(page, 'auth-email-unreachable');
 });
 
+test('an address that the mail server refuses', async ({ openApp, capture, t }) => {
+  const prepare = failRequests(/^\/auth\/code$/, { status: 422, code: 'recipient_refused' });
+  const page = await openApp(null, { prepare });
+  await pressButton(page, t('auth.welcome.action'));
+  await page.getByLabel(t('auth.email.label')).fill('nroa@example.com');
+
+  await pressButton(page, t('auth.email.action'));
+
+  await expect(page.getByText(t('errors.recipient_refused'))).toBeVisible();
+  await capture(page, 'auth-email-refused');
+});
+
 test('code', async ({ office, openApp, capture, t }) => {
   const page = await openApp(null);
   const codeInput = await requestCode(page, t, office.admin.email);

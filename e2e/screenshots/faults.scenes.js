@@ -69,6 +69,22 @@ test('queued report', async ({ office, openApp, capture, t }) => {
   await capture(page, 'faults-report-refused');
 });
 
+test('queued report of a removed member', async ({ office, openApp, capture, t }) => {
+  const { printer } = await office.addFurnishedFloor();
+  const member = await office.addMember();
+  const page = await openApp(member, { path: `/report/${printer.id}` });
+  await page.getByLabel(t('faults.report.description')).fill(DESCRIPTION);
+  await setOffline(page, true);
+  await pressButton(page, t('faults.report.sendLater'));
+  await page.getByTestId('queued-report').waitFor();
+
+  await office.admin.delete(`/admin/members/${member.membership.id}`);
+  await setOffline(page, false);
+
+  await page.getByRole('alertdialog').waitFor();
+  await capture(page, 'faults-report-orphaned');
+});
+
 test('resource sheet', async ({ office, openApp, capture, t }) => {
   const { printer } = await office.addFurnishedFloor();
   for (const description of ['', DESCRIPTION.repeat(5), 'Out of toner.']) {

@@ -1,6 +1,7 @@
 import { getBerlinTime } from '../../test/fixtures';
 import { setOffline } from '../support/app';
 import { createBooking } from '../support/office';
+import { tapNotification } from '../support/push';
 import { expect, failRequests, stallRequests, test } from './scenes';
 
 const path = '/notifications';
@@ -38,4 +39,22 @@ test('notification states', async ({ office, openApp, capture, t }) => {
     await expect(page.getByRole('heading', { name: t('notifications.title') })).toBeVisible();
     await capture(page, `notifications-${state}`);
   }
+});
+
+test('a tapped notification whose subject loads slowly', async ({
+  office,
+  openApp,
+  capture,
+  t,
+}) => {
+  const { desk } = await office.addFurnishedFloor();
+  const page = await openApp(await office.addMember(), {
+    prepare: stallRequests(/^\/resources\/[^/]+$/),
+  });
+  await expect(page.getByTestId('pins-free').first()).toBeVisible();
+
+  await tapNotification(page, { bookingId: 'past-booking', resourceId: desk.id });
+
+  await expect(page.getByText(t('notifications.opening'))).toBeVisible();
+  await capture(page, 'notifications-opening');
 });

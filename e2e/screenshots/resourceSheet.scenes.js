@@ -68,6 +68,9 @@ test('a desk that is just taken', async ({ office, openApp, capture, t }) => {
   await getBookButton(page).click();
   await expect(page.getByText(t('bookings.alternatives.checkInHint'))).toBeVisible();
   await capture(page, 'sheet-just-taken');
+
+  await pressButton(page, t('bookings.otherTime'));
+  await capture(page, 'sheet-other-time');
 });
 
 test('an own desk, and switching from it', async ({ office, openApp, capture, t }) => {

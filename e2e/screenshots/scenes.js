@@ -51,12 +51,12 @@ export function stallRequests(pattern) {
   return (page) => routeRequests(page, pattern, () => {});
 }
 
-/** Returns a `prepare` function that answers requests whose path matches `pattern` with 503. */
-export function failRequests(pattern) {
+/** Returns a `prepare` function that answers requests whose path matches `pattern` with `code`. */
+export function failRequests(pattern, { status = 503, code = 'service_unavailable' } = {}) {
   const response = {
-    status: 503,
+    status,
     headers: { 'Access-Control-Allow-Origin': '*' },
-    json: { code: 'service_unavailable', message: 'The database is unavailable' },
+    json: { code, message: `The scene answers with status ${status}` },
   };
   return (page) => routeRequests(page, pattern, (route) => route.fulfill(response));
 }

@@ -17,7 +17,7 @@ export function listScheduledNotifications(page) {
   return page.evaluate(() => window.floorspot.pushGateway.scheduled);
 }
 
-/** Taps the notification that was shown last. */
-export function tapNotification(page) {
-  return page.evaluate(() => window.floorspot.pushGateway.tap());
+/** Taps a notification with `payload`, or else the one that was shown last. */
+export function tapNotification(page, payload) {
+  return page.evaluate((value) => window.floorspot.pushGateway.tap(value), payload);
 }
