@@ -36,8 +36,6 @@ export function EditorPanel({ editor }) {
 const styles = StyleSheet.create({
   panel: {
     gap: spacing.control,
-    // Only the upper border and its corners are on the screen.
-    marginHorizontal: -1,
     paddingHorizontal: spacing.screen,
     paddingTop: spacing.inset,
     paddingBottom: spacing.card,
