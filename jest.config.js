@@ -18,6 +18,8 @@ const BABEL_PACKAGES = ['react-native', '@react-native', 'expo', '@expo'];
 const SWC_TRANSFORMER = [
   '@swc/jest',
   {
+    // A test file then loads only those of a package's modules that it uses.
+    module: { type: 'commonjs', lazy: { patterns: ['.*'] } },
     jsc: {
       parser: { syntax: 'ecmascript', jsx: true },
       transform: { react: { runtime: 'automatic' } },
