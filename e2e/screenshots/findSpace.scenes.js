@@ -41,7 +41,9 @@ test('a search that loads or fails', async ({ office, openApp, capture, t }) => 
   await capture(loadingPage, 'find-loading');
 
   const failedPage = await openApp(member, { path: '/find', prepare: failRequests(SEARCH_PATH) });
-  await failedPage.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
+  const retryButton = failedPage.getByRole('button', { name: t('common.retry') });
+  // The search runs again when the WebSocket connects, which replaces the button.
+  await expect(() => retryButton.scrollIntoViewIfNeeded()).toPass();
   await capture(failedPage, 'find-error');
 });
 
