@@ -7,17 +7,19 @@ import { TextField } from '../../components/TextField';
 import { useRequestCode } from '../../hooks/useSignIn';
 import { useTranslation } from '../../hooks/useTranslation';
 
+/** The translation keys of the errors that belong beside the field, by error code. */
+const FIELD_ERROR_KEYS = {
+  validation_failed: 'auth.email.invalid',
+  recipient_refused: 'errors.recipient_refused',
+};
+
 export function EmailScreen({ navigation }) {
-  const { t, formatError } = useTranslation();
+  const { t } = useTranslation();
   const [text, setText] = useState('');
   const requestCode = useRequestCode();
   const email = text.trim();
-  const fieldError = getFieldError(requestCode.error);
-
-  function getFieldError(error) {
-    if (error?.code === 'validation_failed') return t('auth.email.invalid');
-    return error?.code === 'recipient_refused' ? formatError(error) : undefined;
-  }
+  const fieldErrorKey = FIELD_ERROR_KEYS[requestCode.error?.code];
+  const fieldError = fieldErrorKey && t(fieldErrorKey);
 
   function changeText(newText) {
     setText(newText);
