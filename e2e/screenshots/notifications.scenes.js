@@ -1,6 +1,6 @@
 import { getBerlinTime } from '../../test/fixtures';
-import { setOffline } from '../support/app';
-import { createBooking } from '../support/office';
+import { openTab, setOffline } from '../support/app';
+import { createBooking, createOffice } from '../support/office';
 import { tapNotification } from '../support/push';
 import { expect, failRequests, stallRequests, test } from './scenes';
 
@@ -57,4 +57,49 @@ test('a tapped notification whose subject loads slowly', async ({
 
   await expect(page.getByText(t('notifications.opening'))).toBeVisible();
   await capture(page, 'notifications-opening');
+});
+
+test("another organisation's notification over a typed report", async ({
+  server,
+  office,
+  openApp,
+  capture,
+  t,
+}) => {
+  const { printer } = await office.addFurnishedFloor();
+  const member = await office.addMember();
+  const otherOffice = await createOffice(server, { name: 'Zenith Labs' });
+  const { desk } = await otherOffice.addFurnishedFloor();
+  await otherOffice.admin.post('/admin/members', { email: member.email, role: 'employee' });
+  const page = await openApp(member, { path: `/report/${printer.id}` });
+  await page.getByLabel(t('faults.report.description')).fill('Tray 2 jams.');
+
+  await tapNotification(page, { bookingId: 'other-booking', resourceId: desk.id });
+
+  await expect(page.getByText(t('common.discard.title'))).toBeVisible();
+  await capture(page, 'notifications-discard');
+});
+
+test('a deletion that is found after leaving the sheet', async ({
+  office,
+  openApp,
+  capture,
+  t,
+}) => {
+  const { desk } = await office.addFurnishedFloor();
+  const member = await office.addMember();
+  const booking = await createBooking(member, desk, '09:45', '17:00');
+  const page = await openApp(member);
+  await expect(page.getByTestId('pins-free').first()).toBeVisible();
+  const heldRoutes = [];
+  await page.route(`**/resources/${desk.id}`, (route) => heldRoutes.push(route));
+  await tapNotification(page, { bookingId: booking.id, resourceId: desk.id });
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await openTab(page, t('common.tabs.More'));
+
+  await office.admin.delete(`/admin/resources/${desk.id}`);
+  await Promise.all(heldRoutes.map((route) => route.continue()));
+
+  await expect(page.getByText(t('bookings.resourceDeleted'))).toBeVisible();
+  await capture(page, 'notifications-deleted');
 });
